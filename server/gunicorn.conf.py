@@ -1,0 +1,23 @@
+"""gunicorn settings. The app is not preloaded, so gevent patches before psycopg is imported."""
+
+import os
+
+from gunicorn.arbiter import Arbiter
+
+from homerow.config import load_settings
+
+wsgi_app = "wsgi:app"
+bind = f"127.0.0.1:{os.environ.get('PORT') or 8000}"
+worker_class = "gevent"
+# Each open app holds one WebSocket, which counts towards worker_connections.
+worker_connections = 4000
+# With keep-alive, a busy connection reacquires a pooled database connection ahead of waiting ones.
+keepalive = 0
+# Open WebSockets never finish by themselves, so every restart waits for the whole timeout.
+graceful_timeout = 5
+control_socket_disable = True
+
+
+def on_starting(server: Arbiter) -> None:
+    """Validate the settings once, before any worker is forked."""
+    load_settings({**os.environ, "WEB_CONCURRENCY": str(server.cfg.workers)})

@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from homerow.core.models import Record
+from homerow.modules.models import Module
+
+
+class Deadline(Record):
+    __tablename__ = "deadlines"
+    __table_args__ = (Index(None, "due_at", "id"),)
+
+    title: Mapped[str]
+    module_id: Mapped[UUID | None] = mapped_column(ForeignKey("modules.id", ondelete="SET NULL"))
+    due_at: Mapped[datetime]
+    details: Mapped[str]
+    module: Mapped[Module | None] = relationship(viewonly=True)

@@ -1,0 +1,10 @@
+from marshmallow import fields
+
+from homerow.core.schemas import MAX_BODY_LENGTH, RecordSchema, Text, Timestamp
+
+
+class DeadlineSchema(RecordSchema):
+    title = Text(required=True)
+    module_id = fields.UUID(load_default=None)
+    due_at = Timestamp(required=True)
+    details = Text(MAX_BODY_LENGTH, min_length=0, load_default="")
