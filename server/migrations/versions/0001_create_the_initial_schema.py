@@ -64,6 +64,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_events_end_at"), "events", ["end_at"], unique=False)
     op.create_index(op.f("ix_events_start_at_id"), "events", ["start_at", "id"], unique=False)
     op.create_table(
+        "grade_sync",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_grade_sync_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_grade_sync")),
+    )
+    op.create_table(
         "known_devices",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -143,6 +150,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deadlines")),
     )
     op.create_index(op.f("ix_deadlines_due_at_id"), "deadlines", ["due_at", "id"], unique=False)
+    op.create_table(
+        "grades",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("module_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment", sa.Text(), nullable=False),
+        sa.Column("score", sa.Double(), nullable=False),
+        sa.Column("letter", sa.Text(), nullable=False),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("student_id ~ '^[0-9]{7}$'", name=op.f("ck_grades_student_id_format")),
+        sa.CheckConstraint("score BETWEEN 0 AND 100", name=op.f("ck_grades_score_range")),
+        sa.ForeignKeyConstraint(["module_id"], ["modules.id"], name=op.f("fk_grades_module_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_grades")),
+    )
+    op.create_index(op.f("ix_grades_module_id"), "grades", ["module_id"], unique=False)
+    op.create_index(op.f("ix_grades_student_id"), "grades", ["student_id"], unique=False)
+    op.create_table(
+        "module_progress",
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("module_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("not_started", "in_progress", "passed", "failed", name="progressstatus"),
+            nullable=False,
+        ),
+        sa.Column("credits_earned", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "student_id ~ '^[0-9]{7}$'", name=op.f("ck_module_progress_student_id_format")
+        ),
+        sa.CheckConstraint(
+            "credits_earned BETWEEN 0 AND 120", name=op.f("ck_module_progress_credits_earned_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["module_id"], ["modules.id"], name=op.f("fk_module_progress_module_id")
+        ),
+        sa.PrimaryKeyConstraint("student_id", "module_id", name=op.f("pk_module_progress")),
+    )
+    op.create_index(
+        op.f("ix_module_progress_module_id"), "module_progress", ["module_id"], unique=False
+    )
     op.create_table(
         "tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
