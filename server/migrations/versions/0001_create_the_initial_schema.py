@@ -42,6 +42,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "clubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("meeting_info", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -63,6 +71,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_end_at"), "events", ["end_at"], unique=False)
     op.create_index(op.f("ix_events_start_at_id"), "events", ["start_at", "id"], unique=False)
+    op.create_table(
+        "faqs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.CheckConstraint("position BETWEEN 0 AND 10000", name=op.f("ck_faqs_position_range")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_faqs")),
+    )
     op.create_table(
         "grade_sync",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
@@ -93,6 +110,28 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_modules_code")),
     )
     op.create_table(
+        "outcomes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("you_said", sa.Text(), nullable=False),
+        sa.Column("we_did", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outcomes")),
+    )
+    op.create_index(
+        op.f("ix_outcomes_published_at_id"), "outcomes", ["published_at", "id"], unique=False
+    )
+    op.create_table(
+        "polls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Enum("poll", "survey", name="pollkind"), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("opens_at < closes_at", name=op.f("ck_polls_time_order")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_polls")),
+    )
+    op.create_index(op.f("ix_polls_closes_at_id"), "polls", ["closes_at", "id"], unique=False)
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
@@ -112,6 +151,15 @@ def upgrade() -> None:
         "sign_in_failures",
         ["email", "failed_at"],
         unique=False,
+    )
+    op.create_table(
+        "staff_contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("office_hours", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_contacts")),
     )
     op.create_table(
         "students",
@@ -150,6 +198,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deadlines")),
     )
     op.create_index(op.f("ix_deadlines_due_at_id"), "deadlines", ["due_at", "id"], unique=False)
+    op.create_table(
+        "feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("anonymous", sa.Boolean(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "NOT anonymous OR user_id IS NULL", name=op.f("ck_feedback_anonymous_without_user")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_feedback_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback")),
+    )
+    op.create_index(
+        op.f("ix_feedback_created_at_id"), "feedback", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_feedback_is_read"), "feedback", ["is_read"], unique=False)
+    op.create_index(op.f("ix_feedback_user_id"), "feedback", ["user_id"], unique=False)
     op.create_table(
         "grades",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -191,6 +259,33 @@ def upgrade() -> None:
         op.f("ix_module_progress_module_id"), "module_progress", ["module_id"], unique=False
     )
     op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name=op.f("fk_poll_options_poll_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+        sa.UniqueConstraint("poll_id", "id", name=op.f("uq_poll_options_poll_id_id")),
+    )
+    op.create_table(
+        "resources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("link", "past_paper", "material", name="resourcetype"), nullable=False
+        ),
+        sa.Column("module_id", sa.Uuid(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["module_id"], ["modules.id"], name=op.f("fk_resources_module_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_resources")),
+    )
+    op.create_index(op.f("ix_resources_title_id"), "resources", ["title", "id"], unique=False)
+    op.create_table(
         "tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -201,3 +296,53 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_tokens")),
     )
     op.create_index(op.f("ix_tokens_user_id"), "tokens", ["user_id"], unique=False)
+    op.create_table(
+        "outcome_feedback",
+        sa.Column("outcome_id", sa.Uuid(), nullable=False),
+        sa.Column("feedback_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["feedback_id"],
+            ["feedback.id"],
+            name=op.f("fk_outcome_feedback_feedback_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["outcome_id"],
+            ["outcomes.id"],
+            name=op.f("fk_outcome_feedback_outcome_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("outcome_id", "feedback_id", name=op.f("pk_outcome_feedback")),
+    )
+    op.create_index(
+        op.f("ix_outcome_feedback_feedback_id"), "outcome_feedback", ["feedback_id"], unique=False
+    )
+    op.create_table(
+        "votes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("option_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("is_first_on_device", sa.Boolean(), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "user_id IS NOT NULL OR is_first_on_device", name=op.f("ck_votes_guest_first_on_device")
+        ),
+        sa.ForeignKeyConstraint(
+            ["poll_id", "option_id"],
+            ["poll_options.poll_id", "poll_options.id"],
+            name=op.f("fk_votes_poll_id_option_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_votes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_votes")),
+        sa.UniqueConstraint("user_id", "poll_id", name=op.f("uq_votes_user_id_poll_id")),
+    )
+    op.create_index(
+        op.f("ix_votes_device_id_poll_id"),
+        "votes",
+        ["device_id", "poll_id"],
+        unique=True,
+        postgresql_where=sa.text("is_first_on_device"),
+    )
+    op.create_index(op.f("ix_votes_option_id"), "votes", ["option_id"], unique=False)
