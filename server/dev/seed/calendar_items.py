@@ -1,5 +1,7 @@
 from datetime import datetime, timedelta
 
+from sqlalchemy import select
+
 from dev.seed.modules import get_module_id
 from dev.seed.times import get_relative_time
 from homerow.core.clock import get_current_time
@@ -101,3 +103,12 @@ def seed_calendar_items() -> None:
                 module_id=get_module_id(module_code) if module_code else None,
             )
         )
+    add_change_notices()
+
+
+def add_change_notices() -> None:
+    changed_at = get_relative_time(-1, 11)
+    deadline = db.session.scalars(select(Deadline).filter_by(title="Web portfolio plan")).one()
+    deadline.moved_from, deadline.moved_at = get_relative_time(4, 16), changed_at
+    event = db.session.scalars(select(Event).filter_by(title="Intro to Git workshop")).one()
+    event.venue_changed_from, event.venue_changed_at = "Lab 2", changed_at

@@ -4,11 +4,11 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from homerow.core.models import Record
+from homerow.calendar_feed.models import CalendarItem
 from homerow.modules.models import Module
 
 
-class Deadline(Record):
+class Deadline(CalendarItem):
     __tablename__ = "deadlines"
     __table_args__ = (Index(None, "due_at", "id"),)
 

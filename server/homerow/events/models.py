@@ -4,7 +4,8 @@ from datetime import datetime
 from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from homerow.core.models import Record
+from homerow.calendar_feed.models import CalendarItem, is_recent_change
+from homerow.core.clock import get_current_time
 
 # Omits the look-alike groups 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V.
 CHECK_IN_CODE_ALPHABET = "34679ACDEFGHJKMNPQRTWXY"
@@ -15,7 +16,7 @@ def generate_check_in_code() -> str:
     return "".join(secrets.choice(CHECK_IN_CODE_ALPHABET) for _ in range(CHECK_IN_CODE_LENGTH))
 
 
-class Event(Record):
+class Event(CalendarItem):
     __tablename__ = "events"
     __table_args__ = (
         CheckConstraint("start_at < end_at", name="time_order"),
@@ -31,3 +32,18 @@ class Event(Record):
     check_in_code: Mapped[str] = mapped_column(default=generate_check_in_code)
     check_in_opens_at: Mapped[datetime]
     check_in_closes_at: Mapped[datetime] = mapped_column(index=True)
+    venue_changed_from: Mapped[str | None]
+    venue_changed_at: Mapped[datetime | None]
+
+    @property
+    def previous_venue(self) -> str | None:
+        return self.venue_changed_from if is_recent_change(self.venue_changed_at) else None
+
+    def record_venue_change(self, new_venue: str) -> bool:
+        """Return whether the venue changes. Successive changes keep the venue before the first."""
+        if new_venue == self.venue:
+            return False
+        original_venue = self.previous_venue or self.venue
+        self.venue_changed_from = None if new_venue == original_venue else original_venue
+        self.venue_changed_at = get_current_time()
+        return True

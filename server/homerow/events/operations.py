@@ -1,14 +1,16 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import inspect, or_, select
 
+from homerow.announcements.models import Category
 from homerow.core.clock import get_current_time
 from homerow.core.records import save_record
 from homerow.core.schemas import Values
 from homerow.errors import InvalidFieldsError
 from homerow.events.models import Event
 from homerow.extensions import db
+from homerow.notifications.publishing import add_change_entry
 
 DEFAULT_CHECK_IN_LEAD = timedelta(minutes=15)
 
@@ -32,4 +34,13 @@ def save_event(event: Event, values: Values) -> Event:
         raise InvalidFieldsError({"endAt": ["Must be after the start."]})
     if values["check_in_closes_at"] <= values["check_in_opens_at"]:
         raise InvalidFieldsError({"checkInClosesAt": ["Must be after check-in opens."]})
-    return save_record(event, values)
+    if not inspect(event).persistent:
+        return save_record(event, values)
+
+    is_moved = event.record_move(event.start_at, values["start_at"])
+    is_venue_changed = event.record_venue_change(values["venue"])
+    event.record_revision(values)
+    save_record(event, values)
+    if is_moved or is_venue_changed:
+        add_change_entry(event, Category.EVENTS, is_moved=is_moved)
+    return event

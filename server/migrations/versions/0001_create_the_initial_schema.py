@@ -60,6 +60,12 @@ def upgrade() -> None:
         sa.Column("check_in_code", sa.Text(), nullable=False),
         sa.Column("check_in_opens_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("check_in_closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("venue_changed_from", sa.Text(), nullable=True),
+        sa.Column("venue_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("moved_from", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("moved_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "check_in_opens_at < check_in_closes_at", name=op.f("ck_events_check_in_order")
         ),
@@ -108,6 +114,12 @@ def upgrade() -> None:
         sa.CheckConstraint("year IN (1, 2)", name=op.f("ck_modules_year_range")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_modules")),
         sa.UniqueConstraint("code", name=op.f("uq_modules_code")),
+    )
+    op.create_table(
+        "notification_preferences",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_notification_preferences")),
     )
     op.create_table(
         "outcomes",
@@ -192,6 +204,10 @@ def upgrade() -> None:
         sa.Column("module_id", sa.Uuid(), nullable=True),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("moved_from", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("moved_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["module_id"], ["modules.id"], name=op.f("fk_deadlines_module_id"), ondelete="SET NULL"
         ),
@@ -286,6 +302,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_resources_title_id"), "resources", ["title", "id"], unique=False)
     op.create_table(
+        "subscriptions",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("academic", "events", "exams", "deadlines", "urgent", name="category"),
+            nullable=False,
+        ),
+        sa.Column("start_position", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["notification_preferences.device_id"],
+            name=op.f("fk_subscriptions_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", "category", name=op.f("pk_subscriptions")),
+    )
+    op.create_table(
         "tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -296,6 +329,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_tokens")),
     )
     op.create_index(op.f("ix_tokens_user_id"), "tokens", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("academic", "events", "exams", "deadlines", "urgent", name="category"),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("announcement", "day-before", "change", name="notificationkind"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("announcement_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("deadline_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(announcement_id, event_id, deadline_id) = 1",
+            name=op.f("ck_notifications_single_item"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["announcements.id"],
+            name=op.f("fk_notifications_announcement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["deadline_id"],
+            ["deadlines.id"],
+            name=op.f("fk_notifications_deadline_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_notifications_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("announcement_id", name=op.f("uq_notifications_announcement_id")),
+        sa.UniqueConstraint("deadline_id", "kind", name=op.f("uq_notifications_deadline_id_kind")),
+        sa.UniqueConstraint("event_id", "kind", name=op.f("uq_notifications_event_id_kind")),
+        sa.UniqueConstraint("position", name=op.f("uq_notifications_position")),
+    )
     op.create_table(
         "outcome_feedback",
         sa.Column("outcome_id", sa.Uuid(), nullable=False),
