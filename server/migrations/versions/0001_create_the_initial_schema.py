@@ -188,6 +188,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_students_email")),
     )
     op.create_table(
+        "task_assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("programme_year", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "programme_year IN (1, 2)", name=op.f("ck_task_assignments_programme_year_range")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_assignments")),
+    )
+    op.create_index(
+        op.f("ix_task_assignments_created_at_id"),
+        "task_assignments",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -319,6 +338,63 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", "category", name=op.f("pk_subscriptions")),
     )
     op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("student_id", sa.Text(), nullable=True),
+        sa.Column("assignment_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("student_id ~ '^[0-9]{7}$'", name=op.f("ck_tasks_student_id_format")),
+        sa.CheckConstraint(
+            "(assignment_id IS NOT NULL) = (student_id IS NOT NULL AND NOT deleted)",
+            name=op.f("ck_tasks_assignment_presence"),
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, student_id) = 1", name=op.f("ck_tasks_single_owner")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"], ["task_assignments.id"], name=op.f("fk_tasks_assignment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tasks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(op.f("ix_tasks_assignment_id"), "tasks", ["assignment_id"], unique=False)
+    op.create_index(op.f("ix_tasks_student_id"), "tasks", ["student_id"], unique=False)
+    op.create_index(op.f("ix_tasks_user_id"), "tasks", ["user_id"], unique=False)
+    op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("open", "answered", "closed", name="ticketstatus"), nullable=False
+        ),
+        sa.Column("has_unread_reply", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tickets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+    )
+    op.create_index(
+        op.f("ix_tickets_last_message_at_id"), "tickets", ["last_message_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tickets_status_last_message_at_id"),
+        "tickets",
+        ["status", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tickets_user_id"), "tickets", ["user_id"], unique=False)
+    op.create_table(
         "tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -394,6 +470,24 @@ def upgrade() -> None:
         op.f("ix_outcome_feedback_feedback_id"), "outcome_feedback", ["feedback_id"], unique=False
     )
     op.create_table(
+        "ticket_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("author", sa.Enum("student", "staff", name="messageauthor"), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["tickets.id"],
+            name=op.f("fk_ticket_messages_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_ticket_id"), "ticket_messages", ["ticket_id"], unique=False
+    )
+    op.create_table(
         "votes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("poll_id", sa.Uuid(), nullable=False),
@@ -422,3 +516,30 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_first_on_device"),
     )
     op.create_index(op.f("ix_votes_option_id"), "votes", ["option_id"], unique=False)
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("filename", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("size_bytes > 0", name=op.f("ck_attachments_size_positive")),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["ticket_messages.id"],
+            name=op.f("fk_attachments_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_attachments_uploader_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_uploader_id"), "attachments", ["uploader_id"], unique=False
+    )
