@@ -50,6 +50,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
     )
     op.create_table(
+        "courses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+        sa.UniqueConstraint("code", name=op.f("uq_courses_code")),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -215,6 +224,78 @@ def upgrade() -> None:
         sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_lowercase")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "attendance_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("session_date", sa.Date(), nullable=False),
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("added_by_staff", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "student_id ~ '^[0-9]{7}$'", name=op.f("ck_attendance_records_student_id_format")
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_attendance_records_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_attendance_records_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_records")),
+        sa.UniqueConstraint(
+            "student_id",
+            "course_id",
+            "session_date",
+            name=op.f("uq_attendance_records_student_id_course_id_session_date"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendance_records_course_id_recorded_at_id"),
+        "attendance_records",
+        ["course_id", "recorded_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_records_recorded_at_id"),
+        "attendance_records",
+        ["recorded_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("check_in_code", sa.Text(), nullable=True),
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("added_by_staff", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "student_id ~ '^[0-9]{7}$'", name=op.f("ck_check_ins_student_id_format")
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_check_ins_event_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+        sa.UniqueConstraint(
+            "student_id", "event_id", name=op.f("uq_check_ins_student_id_event_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_check_ins_event_id_recorded_at_id"),
+        "check_ins",
+        ["event_id", "recorded_at", "id"],
+        unique=False,
     )
     op.create_table(
         "deadlines",
