@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -101,6 +102,45 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("id = 1", name=op.f("ck_grade_sync_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_grade_sync")),
+    )
+    op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("students", "grades", "progress", name="importkind"), nullable=False
+        ),
+        sa.Column(
+            "source", sa.Enum("upload", "command", "sync", name="importsource"), nullable=False
+        ),
+        sa.Column("filename", sa.Text(), nullable=False),
+        sa.Column("is_dry_run", sa.Boolean(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "unfinished",
+                "applied",
+                "previewed",
+                "rejected",
+                "unconfirmed",
+                name="importoutcome",
+            ),
+            nullable=False,
+        ),
+        sa.Column("added_count", sa.Integer(), nullable=False),
+        sa.Column("changed_count", sa.Integer(), nullable=False),
+        sa.Column("removed_count", sa.Integer(), nullable=False),
+        sa.Column("unchanged_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("fault_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("faults", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("file_modified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_mailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_runs")),
+    )
+    op.create_index(
+        op.f("ix_import_runs_started_at_id"), "import_runs", ["started_at", "id"], unique=False
     )
     op.create_table(
         "known_devices",

@@ -1,0 +1,199 @@
+"""Validation of a whole export, without a database or an app context."""
+
+from collections import Counter
+from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence, Set
+from dataclasses import dataclass, field
+from datetime import datetime
+from functools import partial
+from pathlib import Path
+from typing import Any, NamedTuple
+from uuid import UUID, uuid5
+from zoneinfo import ZoneInfo
+
+from homerow.college_records import cells, columns
+from homerow.college_records.columns import Column
+from homerow.college_records.dates import parse_release_time
+from homerow.college_records.findings import (
+    Findings,
+    InvalidCellError,
+    InvalidFileError,
+    quote_text,
+)
+from homerow.college_records.models import ImportKind
+from homerow.college_records.tables import read_table
+from homerow.grades.models import ProgressStatus
+
+GRADE_ID_NAMESPACE = UUID("6f0f6f55-3b0c-4d0e-9a57-0b8d5c1f7e42")
+# Of several attempts at a module, the one whose status is last in this list is stored.
+STATUS_PRECEDENCE = [
+    ProgressStatus.NOT_STARTED,
+    ProgressStatus.FAILED,
+    ProgressStatus.IN_PROGRESS,
+    ProgressStatus.PASSED,
+]
+
+CellParsers = Mapping[Column, Callable[[str], Any]]
+
+
+@dataclass(frozen=True)
+class ParseRequest:
+    kind: ImportKind
+    path: Path
+    email_domain: str
+    time_zone: ZoneInfo
+    date_order: str | None
+    student_ids: Set[str]
+    module_ids_by_code: Mapping[str, UUID]
+
+
+@dataclass
+class ParseReport:
+    faults: Findings = field(default_factory=Findings)
+    skipped_rows: Findings = field(default_factory=Findings)
+
+
+class StudentRow(NamedTuple):
+    student_id: str
+    email: str
+    display_name: str
+    programme_year: int
+
+
+class GradeRow(NamedTuple):
+    student_id: str
+    module_id: UUID
+    assessment: str
+    score: float
+    letter: str
+    released_at: datetime | None
+    id: UUID | None = None
+
+
+class ProgressRow(NamedTuple):
+    student_id: str
+    module_id: UUID
+    status: ProgressStatus
+    credits_earned: int
+
+
+def parse_export(request: ParseRequest) -> tuple[Sequence[NamedTuple], ParseReport]:
+    """Return the rows to store, or no rows if the report has a fault."""
+    parse_records = {
+        ImportKind.STUDENTS: parse_students,
+        ImportKind.GRADES: parse_grades,
+        ImportKind.PROGRESS: parse_progress,
+    }[request.kind]
+    report = ParseReport()
+    try:
+        rows = parse_records(request, report)
+    except InvalidFileError as error:
+        report.faults.add_finding(str(error), error.row)
+        return [], report
+    return [] if report.faults.count else rows, report
+
+
+def parse_rows(path: Path, parsers: CellParsers, faults: Findings) -> Iterator[tuple[int, list]]:
+    """Yield the number and values of each row whose cells are all valid."""
+    for row_number, texts in read_table(path, list(parsers), faults):
+        values = []
+        for (column, parse_cell), text in zip(parsers.items(), texts, strict=True):
+            try:
+                cells.validate_cell(text)
+                values.append(parse_cell(text))
+            except InvalidCellError as error:
+                subject = quote_text(text) if text else "An empty cell"
+                faults.add_finding(f"{subject} {error}", row_number, column.heading)
+        if len(values) == len(parsers):
+            yield row_number, values
+
+
+def parse_result_rows(
+    request: ParseRequest, report: ParseReport, parsers: CellParsers
+) -> Iterator[tuple[int, list]]:
+    """Yield the rows of known students and modules, with those two IDs before the other values."""
+    parsers = {
+        columns.STUDENT_ID: cells.parse_student_id,
+        columns.MODULE: cells.parse_title,
+        **parsers,
+    }
+    for row_number, (student_id, code, *values) in parse_rows(request.path, parsers, report.faults):
+        module_id = request.module_ids_by_code.get(code.upper())
+        if student_id not in request.student_ids:
+            message = f"{student_id} is not on the student list."
+            report.skipped_rows.add_finding(message, row_number, columns.STUDENT_ID.heading)
+        elif module_id is None:
+            message = f"No module has the code {quote_text(code)}."
+            report.skipped_rows.add_finding(message, row_number, columns.MODULE.heading)
+        else:
+            yield row_number, [student_id, module_id, *values]
+
+
+def parse_students(request: ParseRequest, report: ParseReport) -> Sequence[NamedTuple]:
+    parsers: CellParsers = {
+        columns.STUDENT_ID: cells.parse_student_id,
+        columns.EMAIL: partial(cells.parse_email, email_domain=request.email_domain),
+        columns.NAME: cells.parse_title,
+        columns.YEAR: cells.parse_year,
+    }
+    row_numbers: dict[StudentRow, int] = {}
+    row_numbers_by_key: dict[str, int] = {}
+    for row_number, values in parse_rows(request.path, parsers, report.faults):
+        student = StudentRow(*values)
+        if student in row_numbers:
+            report.skipped_rows.add_finding(f"It repeats row {row_numbers[student]}.", row_number)
+            continue
+        row_numbers[student] = row_number
+        keys = {columns.STUDENT_ID: student.student_id, columns.EMAIL: student.email}
+        for column, key in keys.items():
+            if row_numbers_by_key.setdefault(key, row_number) != row_number:
+                message = f"{key} is also on row {row_numbers_by_key[key]}, with other details."
+                report.faults.add_finding(message, row_number, column.heading)
+    return list(row_numbers)
+
+
+def parse_grades(request: ParseRequest, report: ParseReport) -> Sequence[NamedTuple]:
+    parsers: CellParsers = {
+        columns.ASSESSMENT: cells.parse_title,
+        columns.SCORE: cells.parse_score,
+        columns.GRADE: cells.parse_letter,
+        columns.RELEASED: partial(
+            parse_release_time, time_zone=request.time_zone, date_order=request.date_order
+        ),
+    }
+    row_numbers: dict[GradeRow, int] = {}
+    for row_number, values in parse_result_rows(request, report, parsers):
+        grade = GradeRow(*values)
+        if grade.score is None:
+            report.skipped_rows.add_finding("There is no score.", row_number, columns.SCORE.heading)
+        elif row_numbers.setdefault(grade, row_number) != row_number:
+            report.skipped_rows.add_finding(f"It repeats row {row_numbers[grade]}.", row_number)
+    scores = {grade.score for grade in row_numbers}
+    if scores - {0, 1} and max(scores) <= 1:
+        message = "No score is above 1, so they seem to be fractions. Write 0.64 as 64 or 64%."
+        report.faults.add_finding(message, column=columns.SCORE.heading)
+    return list(assign_grade_ids(row_numbers))
+
+
+def assign_grade_ids(grades: Iterable[GradeRow]) -> Iterator[GradeRow]:
+    """Derive each ID from the assessment and attempt, so that a corrected grade keeps its ID."""
+    attempt_counts: Counter[str] = Counter()
+    for grade in sorted(grades, key=lambda row: (not row.released_at, row.released_at, row.score)):
+        key = f"{grade.student_id}/{grade.module_id}/{grade.assessment}"
+        attempt_counts[key] += 1
+        yield grade._replace(id=uuid5(GRADE_ID_NAMESPACE, f"{key}/{attempt_counts[key]}"))
+
+
+def parse_progress(request: ParseRequest, report: ParseReport) -> Sequence[NamedTuple]:
+    parsers: CellParsers = {
+        columns.STATUS: cells.parse_status,
+        columns.CREDITS_EARNED: cells.parse_credits,
+    }
+    attempts = []
+    for row_number, values in parse_result_rows(request, report, parsers):
+        student_id, module_id, status, credits_earned = values
+        if status == ProgressStatus.PASSED and credits_earned is None:
+            message = "A passed module needs its number of credits."
+            report.faults.add_finding(message, row_number, columns.CREDITS_EARNED.heading)
+        attempts.append(ProgressRow(student_id, module_id, status, credits_earned or 0))
+    attempts.sort(key=lambda row: (STATUS_PRECEDENCE.index(row.status), row.credits_earned))
+    return list({(row.student_id, row.module_id): row for row in attempts}.values())
