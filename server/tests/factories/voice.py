@@ -64,3 +64,14 @@ def create_feedback_body(**values):
         "anonymous": False,
         **values,
     }
+
+
+def create_poll_body(labels):
+    """Return the body of an open poll for POST /admin/polls."""
+    return {
+        "question": "When should the open lab run?",
+        "kind": "poll",
+        "opensAt": get_offset_time(days=-1).isoformat(),
+        "closesAt": get_offset_time(days=1).isoformat(),
+        "options": [{"label": label} for label in labels],
+    }

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -10,6 +11,7 @@ from tests.support.responses import get_error, get_item_values
 from tests.support.times import get_offset_time
 
 DEVICE_ID = uuid4()
+FROZEN_TIME = datetime(2027, 1, 11, 9, tzinfo=UTC)
 
 
 def post_vote(client, poll, headers, option_index=0):
@@ -72,14 +74,16 @@ def test_vote_before_the_poll_opens_returns_403(client, guest_headers):
     assert get_error(post_vote(client, poll, guest_headers)) == (403, "poll_not_open")
 
 
-def test_vote_at_the_opening_time_is_accepted(client, poll, guest_headers, time_machine):
-    time_machine.move_to(poll.opens_at.timestamp() + 0.001, tick=False)
+def test_vote_at_the_opening_time_is_accepted(client, guest_headers, time_machine):
+    time_machine.move_to(FROZEN_TIME, tick=False)
+    poll = PollFactory(opens_at=FROZEN_TIME)
 
     assert post_vote(client, poll, guest_headers).status_code == 201
 
 
-def test_vote_after_the_poll_closes_returns_403(client, guest_headers):
-    poll = PollFactory(closes_at=get_offset_time(seconds=-1))
+def test_vote_at_the_closing_time_returns_403(client, guest_headers, time_machine):
+    time_machine.move_to(FROZEN_TIME, tick=False)
+    poll = PollFactory(closes_at=FROZEN_TIME)
 
     assert get_error(post_vote(client, poll, guest_headers)) == (403, "poll_closed")
 
