@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import RowMapping, bindparam, desc, literal, null, select, union_all
+from sqlalchemy import Executable, RowMapping, bindparam, desc, literal, null, select, union_all
 
 from homerow.accounts.models import User
 from homerow.attendance.models import AttendanceRecord
@@ -11,7 +11,7 @@ from homerow.courses.models import Course
 from homerow.events.models import Event
 from homerow.extensions import db
 
-SELECT_HISTORY = union_all(
+SELECT_HISTORY: Executable = union_all(
     select(
         AttendanceRecord.id,
         literal("attendance").label("kind"),
