@@ -25,8 +25,8 @@ def list_polls() -> Values:
 
 @blueprint.post("/polls/<uuid:id>/vote")
 @allow_guest
-@blueprint.arguments(DeviceHeaderSchema, location="headers", as_kwargs=True)
-@blueprint.arguments(VoteRequestSchema, as_kwargs=True)
+@blueprint.arguments(DeviceHeaderSchema(), location="headers", as_kwargs=True)
+@blueprint.arguments(VoteRequestSchema(), as_kwargs=True)
 @blueprint.response(201, VoteSchema)
 @document_errors(403, 409)
 def create_vote(id: UUID, option_id: UUID, device_id: UUID, user: User | None) -> Values:
@@ -38,7 +38,7 @@ def create_vote(id: UUID, option_id: UUID, device_id: UUID, user: User | None) -
 
 @blueprint.get("/votes")
 @allow_guest
-@blueprint.arguments(DeviceHeaderSchema, location="headers", as_kwargs=True)
+@blueprint.arguments(DeviceHeaderSchema(), location="headers", as_kwargs=True)
 @blueprint.response(200, create_list_schema(VoteSchema))
 def list_votes(device_id: UUID, user: User | None) -> Values:
     """List the caller's votes in the listed polls, with the results"""

@@ -42,7 +42,6 @@ INSERT_VOTE = (
     )
     .on_conflict_do_nothing()
     .returning(Vote.id)
-    .execution_options(dml_strategy="raw")
 )
 
 SELECT_CALLER_VOTES = (
@@ -59,11 +58,12 @@ def cast_vote(poll_id: UUID, option_id: UUID, device_id: UUID, user: User | None
     now = get_current_time()
     choice = {"poll_id": poll_id, "option_id": option_id}
     parameters = {**choice, "device_id": device_id, "user_id": user and user.id, "now": now}
-    if not db.session.scalar(INSERT_VOTE, parameters):
+    connection = db.session.connection()
+    if not connection.scalar(INSERT_VOTE, parameters):
         validate_choice(get_record(Poll, poll_id), option_id, now)
         # The conflict may be with another account's concurrent vote on this device, which only a
         # new statement can see.
-        if not db.session.scalar(INSERT_VOTE, parameters):
+        if not connection.scalar(INSERT_VOTE, parameters):
             raise ApiError(
                 409, "vote_duplicate", f"The account or device has voted in pollId={poll_id}"
             )
