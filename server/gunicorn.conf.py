@@ -1,8 +1,10 @@
 """gunicorn settings. The app is not preloaded, so gevent patches before psycopg is imported."""
 
 import os
+import resource
 
 from gunicorn.arbiter import Arbiter
+from gunicorn.workers.base import Worker
 
 from homerow.config import load_settings
 
@@ -21,3 +23,19 @@ control_socket_disable = True
 def on_starting(server: Arbiter) -> None:
     """Validate the settings once, before any worker is forked."""
     load_settings({**os.environ, "WEB_CONCURRENCY": str(server.cfg.workers)})
+    raise_open_file_limit(2 * server.cfg.worker_connections)
+
+
+def raise_open_file_limit(file_count: int) -> None:
+    """Raise the soft limit, whose usual default of 1,024 is below worker_connections."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    if soft_limit < file_count:
+        resource.setrlimit(resource.RLIMIT_NOFILE, (min(file_count, hard_limit), hard_limit))
+
+
+def post_worker_init(worker: Worker) -> None:
+    # Imported here, after gevent has patched the worker.
+    from homerow.jobs import start_scheduler
+
+    if not worker.wsgi.config["REDIS_URL"]:
+        start_scheduler(worker.wsgi)

@@ -107,8 +107,7 @@ def seed_calendar_items() -> None:
 
 
 def add_change_notices() -> None:
-    changed_at = get_relative_time(-1, 11)
     deadline = db.session.scalars(select(Deadline).filter_by(title="Web portfolio plan")).one()
-    deadline.moved_from, deadline.moved_at = get_relative_time(4, 16), changed_at
+    deadline.moved_from, deadline.moved_at = get_relative_time(4, 16), get_relative_time(-4, 9)
     event = db.session.scalars(select(Event).filter_by(title="Intro to Git workshop")).one()
-    event.venue_changed_from, event.venue_changed_at = "Lab 2", changed_at
+    event.venue_changed_from, event.venue_changed_at = "Lab 2", get_current_time()
