@@ -37,5 +37,6 @@ def post_worker_init(worker: Worker) -> None:
     # Imported here, after gevent has patched the worker.
     from homerow.jobs import start_scheduler
 
-    if not worker.wsgi.config["REDIS_URL"]:
+    # After a syntax error under --reload, worker.wsgi is gunicorn's own error page.
+    if getattr(worker.wsgi, "name", None) == "homerow" and not worker.wsgi.config["REDIS_URL"]:
         start_scheduler(worker.wsgi)

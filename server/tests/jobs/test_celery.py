@@ -52,9 +52,9 @@ def test_event_reaches_a_socket_of_another_server(redis_environment, staff_heade
 
 def test_worker_sends_a_notice_while_a_maintenance_job_is_blocked(redis_environment, receive_event):
     with (
-        run_celery(redis_environment, "beat"),
         run_celery(redis_environment, "worker --queues notifications --concurrency 1 -n first"),
         run_celery(redis_environment, "worker --queues maintenance --concurrency 1 -n second"),
+        run_celery(redis_environment, "beat"),
         db.engine.begin() as connection,
     ):
         connection.execute(text(f"SET LOCAL statement_timeout = '{STARTUP_TIMEOUT_SECONDS}s'"))
