@@ -8,7 +8,8 @@ from unicodedata import normalize
 
 from dev.logins import STUDENT_EMAIL, STUDENT_ID
 from dev.seed.times import get_relative_time
-from homerow.college_records.models import ImportKind, ImportSource
+from homerow.college_records.kinds import ImportKind
+from homerow.college_records.models import ImportSource
 from homerow.college_records.operations import describe_failure, import_file
 
 PASS_SCORE = 40

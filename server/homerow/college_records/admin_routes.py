@@ -6,7 +6,8 @@ from marshmallow import RAISE
 from sqlalchemy import select
 from werkzeug.datastructures import FileStorage
 
-from homerow.college_records.models import ImportKind, ImportOutcome, ImportRun, ImportSource
+from homerow.college_records.kinds import ImportKind
+from homerow.college_records.models import ImportOutcome, ImportRun, ImportSource
 from homerow.college_records.operations import describe_failure, import_file
 from homerow.college_records.schemas import ImportOptionsSchema, ImportRunSchema, ImportUploadSchema
 from homerow.college_records.sheets import MAX_FILE_BYTES

@@ -9,8 +9,7 @@ from homerow.college_records.columns import normalize_name
 from homerow.college_records.findings import InvalidCellError
 from homerow.college_records.sheets import UNCALCULATED_FORMULA
 from homerow.core.schemas import MAX_TITLE_LENGTH, UNSTORABLE_CHARACTER, EmailAddress
-from homerow.grades.models import MAX_SCORE, ProgressStatus
-from homerow.modules.models import CREDITS_PER_YEAR
+from homerow.grades.constants import MAX_SCORE, ProgressStatus
 
 MAX_LETTER_LENGTH = 20
 BLANK_TEXTS = {"", "-", "–", "—"}
@@ -40,7 +39,7 @@ def parse_optional_text(text: str, max_length: int) -> str:
 
 def parse_title(text: str) -> str:
     if not text:
-        raise InvalidCellError("is not allowed here.")
+        raise InvalidCellError("is empty.")
     return parse_optional_text(text, MAX_TITLE_LENGTH)
 
 
@@ -79,7 +78,8 @@ def parse_year(text: str) -> int:
 
 def parse_number(text: str) -> float | None:
     """Return the value of an unsigned number with a decimal point or comma, or None."""
-    return float(text.replace(",", ".")) if re.fullmatch("[0-9]+([.,][0-9]+)?", text) else None
+    is_number = re.fullmatch("[0-9]+([.,][0-9]+)?([Ee][+-][0-9]+)?", text)
+    return float(text.replace(",", ".")) if is_number else None
 
 
 def parse_score(text: str) -> float | None:
@@ -92,12 +92,12 @@ def parse_score(text: str) -> float | None:
     return round(score, 2)
 
 
-def parse_credits(text: str) -> int | None:
+def parse_credits(text: str, max_credits: int) -> int | None:
     if text in BLANK_TEXTS:
         return None
     credit_count = parse_number(text)
-    if credit_count is None or credit_count > CREDITS_PER_YEAR or not credit_count.is_integer():
-        raise InvalidCellError(f"is not a whole number from 0 to {CREDITS_PER_YEAR}.")
+    if credit_count is None or credit_count > max_credits or not credit_count.is_integer():
+        raise InvalidCellError(f"is not a whole number from 0 to {max_credits}.")
     return int(credit_count)
 
 

@@ -4,7 +4,8 @@ import click
 from flask.cli import AppGroup
 
 from homerow.college_records.findings import describe_findings
-from homerow.college_records.models import ImportKind, ImportSource
+from homerow.college_records.kinds import ImportKind
+from homerow.college_records.models import ImportSource
 from homerow.college_records.operations import describe_failure, import_file
 
 college_record_commands = AppGroup("college-records", help="Import the college's exports.")

@@ -6,18 +6,11 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homerow.college_records.findings import Finding
+from homerow.college_records.kinds import ImportKind
 from homerow.core.clock import get_current_time
 from homerow.core.models import Record
 
 MAX_UNCONFIRMED_REMOVAL_PERCENT = 20
-
-
-class ImportKind(StrEnum):
-    """In dependency order."""
-
-    STUDENTS = auto()
-    GRADES = auto()
-    PROGRESS = auto()
 
 
 class ImportSource(StrEnum):

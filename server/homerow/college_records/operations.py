@@ -1,13 +1,15 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from pathlib import Path
 from typing import Any
+from uuid import UUID
 
 from flask import current_app
 from sqlalchemy import func, select
 
 from homerow.accounts.models import Student
 from homerow.college_records.findings import describe_findings
-from homerow.college_records.models import ImportKind, ImportOutcome, ImportRun, ImportSource
+from homerow.college_records.kinds import ImportKind
+from homerow.college_records.models import ImportOutcome, ImportRun, ImportSource
 from homerow.college_records.parser import GradeRow, ParseRequest, ProgressRow, StudentRow
 from homerow.college_records.parser_process import run_parser_process
 from homerow.college_records.staging import count_differences, replace_rows, stage_rows
@@ -16,7 +18,7 @@ from homerow.core.schemas import MAX_TITLE_LENGTH, UNSTORABLE_CHARACTER
 from homerow.extensions import db
 from homerow.grades.models import Grade, ModuleProgress
 from homerow.grades.operations import set_grade_sync_time
-from homerow.modules.models import Module
+from homerow.modules.models import CREDITS_PER_YEAR, Module
 
 IMPORT_LOCK_KEY = func.hashtext("college_records.import")
 TABLES_AND_COLUMN_NAMES: dict[ImportKind, tuple[Any, tuple[str, ...]]] = {
@@ -53,6 +55,11 @@ def import_file(
     db.session.commit()
 
     csv_content, report = run_parser_process(request)
+    if file_modified_at and get_modification_time(path) != file_modified_at:
+        report.faults.add_finding("The file was rewritten while it was being read.")
+    db.session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
+    if not request.module_ids_by_code.items() <= lock_module_ids().items():
+        report.faults.add_finding("A module was changed during the import. Import the file again.")
     run.faults, run.fault_count = report.faults.items, report.faults.count
     run.skipped_rows, run.skipped_count = report.skipped_rows.items, report.skipped_rows.count
     if run.fault_count:
@@ -63,21 +70,30 @@ def import_file(
     return run
 
 
+def get_modification_time(path: Path) -> datetime:
+    return datetime.fromtimestamp(path.stat().st_mtime, UTC)
+
+
+def lock_module_ids() -> dict[str, UUID]:
+    """Return the module IDs by code, and block their deletion until the transaction ends."""
+    statement = select(Module.code, Module.id).with_for_update(read=True, key_share=True)
+    return {module.code: module.id for module in db.session.execute(statement)}
+
+
 def create_parse_request(kind: ImportKind, path: Path) -> ParseRequest:
-    modules = db.session.execute(select(Module.code, Module.id))
     return ParseRequest(
         kind=kind,
         path=path.absolute(),
         email_domain=current_app.config["COLLEGE_EMAIL_DOMAIN"],
         time_zone=current_app.config["COLLEGE_TIME_ZONE"],
         date_order=current_app.config["COLLEGE_DATE_ORDER"],
+        max_credits=CREDITS_PER_YEAR,
         student_ids=set(db.session.scalars(select(Student.student_id))),
-        module_ids_by_code={module.code: module.id for module in modules},
+        module_ids_by_code=lock_module_ids(),
     )
 
 
 def apply_rows(run: ImportRun, csv_content: bytes, confirm_removals: bool) -> ImportOutcome:
-    db.session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
     table, column_names = TABLES_AND_COLUMN_NAMES[run.kind]
     staged = stage_rows(table, column_names, csv_content)
     save_record(run, count_differences(table, staged))

@@ -19,9 +19,9 @@ from homerow.college_records.findings import (
     InvalidFileError,
     quote_text,
 )
-from homerow.college_records.models import ImportKind
+from homerow.college_records.kinds import ImportKind
 from homerow.college_records.tables import read_table
-from homerow.grades.models import ProgressStatus
+from homerow.grades.constants import ProgressStatus
 
 GRADE_ID_NAMESPACE = UUID("6f0f6f55-3b0c-4d0e-9a57-0b8d5c1f7e42")
 # Of several attempts at a module, the one whose status is last in this list is stored.
@@ -42,6 +42,7 @@ class ParseRequest:
     email_domain: str
     time_zone: ZoneInfo
     date_order: str | None
+    max_credits: int
     student_ids: Set[str]
     module_ids_by_code: Mapping[str, UUID]
 
@@ -101,8 +102,8 @@ def parse_rows(path: Path, parsers: CellParsers, faults: Findings) -> Iterator[t
                 cells.validate_cell(text)
                 values.append(parse_cell(text))
             except InvalidCellError as error:
-                subject = quote_text(text) if text else "An empty cell"
-                faults.add_finding(f"{subject} {error}", row_number, column.heading)
+                message = f"{quote_text(text)} {error}" if text else "The cell is empty."
+                faults.add_finding(message, row_number, column.heading)
         if len(values) == len(parsers):
             yield row_number, values
 
@@ -186,7 +187,7 @@ def assign_grade_ids(grades: Iterable[GradeRow]) -> Iterator[GradeRow]:
 def parse_progress(request: ParseRequest, report: ParseReport) -> Sequence[NamedTuple]:
     parsers: CellParsers = {
         columns.STATUS: cells.parse_status,
-        columns.CREDITS_EARNED: cells.parse_credits,
+        columns.CREDITS_EARNED: partial(cells.parse_credits, max_credits=request.max_credits),
     }
     attempts = []
     for row_number, values in parse_result_rows(request, report, parsers):

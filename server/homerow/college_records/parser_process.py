@@ -1,9 +1,11 @@
 """Runs the parser in a child process, because parsing would block a gevent worker.
 
 It uses subprocess, since multiprocessing cannot start a child of a daemonic Celery worker.
+The parser imports neither Flask nor SQLAlchemy, which would dominate the child's start-up time.
 """
 
 import csv
+import logging
 import pickle
 import subprocess
 import sys
@@ -12,11 +14,12 @@ from io import StringIO
 from pathlib import Path
 from typing import NamedTuple
 
-from flask import current_app
-
 from homerow.college_records.parser import ParseReport, ParseRequest, parse_export
 
 PARSER_TIMEOUT_SECONDS = 300
+SERVER_DIRECTORY = Path(__file__).parents[2]
+
+logger = logging.getLogger(__name__)
 
 
 def run_parser_process(request: ParseRequest) -> tuple[bytes, ParseReport]:
@@ -24,14 +27,14 @@ def run_parser_process(request: ParseRequest) -> tuple[bytes, ParseReport]:
     try:
         process = subprocess.run(
             [sys.executable, "-m", __name__],
-            cwd=Path(current_app.root_path).parent,
+            cwd=SERVER_DIRECTORY,
             input=pickle.dumps(request),
             stdout=subprocess.PIPE,
             timeout=PARSER_TIMEOUT_SECONDS,
             check=True,
         )
     except (subprocess.CalledProcessError, subprocess.TimeoutExpired) as error:
-        current_app.logger.error("Parser process failed for path=%s: %s", request.path, error)
+        logger.error("Parser process failed for path=%s: %s", request.path, error)
         report = ParseReport()
         report.faults.add_finding(
             "Reading stopped before the end of the file, which may be damaged. Export it again."

@@ -1,6 +1,6 @@
 """The scheduled import of the files in COLLEGE_EXPORT_DIRECTORY."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from pathlib import Path
 from typing import NamedTuple
 
@@ -8,14 +8,14 @@ from flask import current_app
 from sqlalchemy import ColumnElement, func, select
 
 from homerow.college_records.findings import Finding
+from homerow.college_records.kinds import ImportKind
 from homerow.college_records.models import (
     FAILED_OUTCOMES,
-    ImportKind,
     ImportOutcome,
     ImportRun,
     ImportSource,
 )
-from homerow.college_records.operations import describe_failure, import_file
+from homerow.college_records.operations import describe_failure, get_modification_time, import_file
 from homerow.core.clock import get_current_time
 from homerow.core.mail import send_mail
 from homerow.extensions import db
@@ -65,7 +65,7 @@ def import_new_exports(directory: Path) -> None:
 def find_export(directory: Path, kind: ImportKind) -> ExportFile | None:
     """Return the newer of <kind>.csv and <kind>.xlsx."""
     exports = [
-        ExportFile(datetime.fromtimestamp(path.stat().st_mtime, UTC), path)
+        ExportFile(get_modification_time(path), path)
         for path in directory.iterdir()
         if path.name.lower() in {f"{kind}.csv", f"{kind}.xlsx"}
     ]

@@ -4,7 +4,6 @@ student_id has no foreign key, so a student list that omits someone by mistake d
 """
 
 from datetime import datetime
-from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -12,16 +11,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from homerow.accounts.models import create_student_id_constraint
 from homerow.core.models import Base, Record
+from homerow.grades.constants import MAX_SCORE, ProgressStatus
 from homerow.modules.models import CREDITS_PER_YEAR
-
-MAX_SCORE = 100
-
-
-class ProgressStatus(StrEnum):
-    NOT_STARTED = auto()
-    IN_PROGRESS = auto()
-    PASSED = auto()
-    FAILED = auto()
 
 
 class Grade(Record):

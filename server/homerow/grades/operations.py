@@ -8,7 +8,8 @@ from sqlalchemy import Executable, and_, bindparam, join, select
 from homerow.core.clock import get_current_time
 from homerow.core.schemas import Values
 from homerow.extensions import db
-from homerow.grades.models import Grade, GradeSync, ModuleProgress, ProgressStatus
+from homerow.grades.constants import ProgressStatus
+from homerow.grades.models import Grade, GradeSync, ModuleProgress
 from homerow.modules.models import CREDITS_PER_YEAR, Module
 
 IS_OWN_GRADE = Grade.student_id == bindparam("student_id")

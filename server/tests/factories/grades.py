@@ -2,7 +2,8 @@ from factory import LazyFunction, Sequence, post_generation
 
 from homerow.core.clock import get_current_time
 from homerow.extensions import db
-from homerow.grades.models import Grade, ModuleProgress, ProgressStatus
+from homerow.grades.constants import ProgressStatus
+from homerow.grades.models import Grade, ModuleProgress
 from homerow.grades.operations import set_grade_sync_time
 from tests.factories.base import BaseFactory
 from tests.factories.content import ModuleFactory

@@ -1,6 +1,6 @@
 import pytest
 
-from homerow.grades.models import ProgressStatus
+from homerow.grades.constants import ProgressStatus
 from tests.factories.accounts import StudentFactory
 from tests.factories.content import ModuleFactory
 from tests.factories.grades import GradeFactory, ModuleProgressFactory
