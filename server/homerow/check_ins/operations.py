@@ -7,6 +7,7 @@ from sqlalchemy.orm.attributes import set_committed_value
 from homerow.accounts.models import User
 from homerow.check_ins.codes import verify_check_in_code
 from homerow.check_ins.models import CheckIn
+from homerow.core.clock import get_current_time
 from homerow.core.schemas import Values
 from homerow.errors import ApiError
 from homerow.events.models import Event
@@ -44,7 +45,8 @@ def record_check_in(values: Values, user: User | None, device_id: UUID) -> tuple
 
 def add_check_in_correction(event: Event, student_id: str) -> CheckIn:
     """Store a check-in that staff enter, which needs neither the code nor an open window."""
-    values = {"event_id": event.id, "student_id": student_id, "recorded_at": event.start_at}
+    recorded_at = min(event.start_at, get_current_time())
+    values = {"event_id": event.id, "student_id": student_id, "recorded_at": recorded_at}
     return insert_staff_submission(CheckIn, values)
 
 

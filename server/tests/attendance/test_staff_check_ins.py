@@ -77,6 +77,14 @@ def test_staff_add_a_check_in_after_closing(client, staff_headers):
     assert (response.status_code, response.json["addedByStaff"]) == (201, True)
 
 
+def test_check_in_added_before_the_start_is_not_in_the_future(client, staff_headers):
+    url = f"/admin/events/{EventFactory(start_at=get_offset_time(hours=1)).id}/checkins"
+
+    response = client.post(url, json={"studentId": "1234567"}, headers=staff_headers)
+
+    assert response.json["checkedInAt"] == "2027-06-01T11:00:00+00:00"
+
+
 def test_added_duplicate_returns_409(client, staff_headers, event, event_url):
     body = {"studentId": CheckInFactory(event=event).student_id}
 
