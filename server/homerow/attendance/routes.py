@@ -21,8 +21,8 @@ blueprint = Blueprint("attendance", __name__)
 
 @blueprint.post("/attendance")
 @allow_guest
-@blueprint.arguments(DeviceHeaderSchema, location="headers", as_kwargs=True)
-@blueprint.arguments(AttendanceRequestSchema)
+@blueprint.arguments(DeviceHeaderSchema(), location="headers", as_kwargs=True)
+@blueprint.arguments(AttendanceRequestSchema())
 @blueprint.response(201, AttendanceRecordSchema)
 @blueprint.alt_response(
     200, schema=AttendanceRecordSchema, description="A repeated request", success=True

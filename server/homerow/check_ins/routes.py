@@ -16,8 +16,8 @@ blueprint = Blueprint("check_ins", __name__)
 
 @blueprint.post("/checkins")
 @allow_guest
-@blueprint.arguments(DeviceHeaderSchema, location="headers", as_kwargs=True)
-@blueprint.arguments(CheckInRequestSchema)
+@blueprint.arguments(DeviceHeaderSchema(), location="headers", as_kwargs=True)
+@blueprint.arguments(CheckInRequestSchema())
 @blueprint.response(201, CheckInSchema)
 @blueprint.alt_response(200, schema=CheckInSchema, description="A repeated request", success=True)
 @document_errors(403, 409)

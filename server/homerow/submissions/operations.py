@@ -64,7 +64,9 @@ def insert_staff_submission(model: type[SubmissionT], values: Values) -> Submiss
 
 @cache
 def build_insert_statement(model: type[Submission]) -> Executable:
-    return insert(model).on_conflict_do_nothing().returning(model)
+    statement = insert(model).on_conflict_do_nothing().returning(model)
+    # The default strategy prepares a bulk insert on every call, which one row does not need.
+    return statement.execution_options(dml_strategy="orm")
 
 
 def insert_submission(model: type[SubmissionT], values: Values) -> SubmissionT:
