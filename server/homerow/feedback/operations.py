@@ -37,7 +37,7 @@ def submit_feedback(values: Values, user: User | None) -> tuple[Feedback, bool]:
         return feedback, True
     if feedback := db.session.scalar(select(Feedback).filter_by(**content)):
         return feedback, False
-    raise ApiError(409, "feedback_duplicate", f"id={values['id']} is stored with other content")
+    raise ApiError(409, "id_conflict", f"id={values['id']} is stored with other content")
 
 
 def anonymize_user_feedback(user_id: UUID) -> None:

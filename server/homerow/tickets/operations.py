@@ -35,7 +35,7 @@ class TicketChange(NamedTuple):
 
 class IdConflictError(ApiError):
     def __init__(self, record_id: UUID) -> None:
-        super().__init__(409, "record_duplicate", f"id={record_id} is stored with other content")
+        super().__init__(409, "id_conflict", f"id={record_id} is stored with other content")
 
 
 def list_user_tickets(user_id: UUID) -> Sequence[Ticket]:

@@ -26,7 +26,7 @@ def test_stored_id_with_other_text_returns_409(client):
 
     response = client.post("/feedback", json=body | {"text": "Lab 1 is too warm."})
 
-    assert get_error(response) == (409, "feedback_duplicate")
+    assert get_error(response) == (409, "id_conflict")
 
 
 def test_concurrent_repeats_store_one(live_server):

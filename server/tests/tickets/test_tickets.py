@@ -48,13 +48,13 @@ def test_repeated_ticket_returns_the_stored_one(post_ticket):
 def test_repeated_id_with_other_content_returns_409(post_ticket, change):
     response = post_ticket(id=post_ticket().json["id"], **change)
 
-    assert get_error(response) == (409, "record_duplicate")
+    assert get_error(response) == (409, "id_conflict")
 
 
 def test_ticket_repeated_by_another_account_returns_409(post_ticket):
     response = post_ticket(create_headers(UserFactory()), id=post_ticket().json["id"])
 
-    assert get_error(response) == (409, "record_duplicate")
+    assert get_error(response) == (409, "id_conflict")
 
 
 def test_concurrent_repeats_store_one_ticket(live_server, student_headers):
