@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+
+import { RADII, SPACING } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+
+import AppText from "./AppText";
+import Icon from "./Icon";
+import TextButton from "./TextButton";
+
+/** A tinted note. `action` holds the props of a TextButton. */
+const Banner = ({ message, icon, tone = "warning", action }) => {
+  const colors = useColors();
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Icon icon={icon} color={tone} size={18} />
+      <AppText variant="secondary" color={tone} style={styles.message}>
+        {message}
+      </AppText>
+      {action && <TextButton color={tone} {...action} />}
+    </View>
+  );
+};
+
+export default Banner;
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.field,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+
+import { COMPACT_FONT_SCALE, OUTLINE_WIDTH, RADII, SPACING } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+/** `options` is [{ value, label }]. `role` is "tab" to switch views, or "radio" to set a value. */
+const SegmentedControl = ({ label, options, value, onChange, role = "tab" }) => {
+  const colors = useColors();
+  const [groupRole, stateProp] =
+    role === "tab" ? ["tablist", "aria-selected"] : ["radiogroup", "aria-checked"];
+  return (
+    <View
+      role={groupRole}
+      aria-label={label}
+      style={[styles.control, { backgroundColor: colors.surface, borderColor: colors.primary }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role={role}
+            {...{ [stateProp]: isSelected }}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+              <AppText
+                variant="secondaryBold"
+                color={isSelected ? "onPrimary" : "primary"}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                isCentered
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export default SegmentedControl;
+
+const styles = StyleSheet.create({
+  control: {
+    flexDirection: "row",
+    paddingHorizontal: 3,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADII.card,
+  },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.sm,
+    borderRadius: 8,
+    overflow: "hidden",
+  },
+});

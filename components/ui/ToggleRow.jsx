@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { useColors } from "@/hooks/useColors";
+
+import ListRow from "./ListRow";
+
+const THUMB_TRAVEL = 20;
+
+/** A ListRow that is a switch as a whole. */
+const ToggleRow = ({ isOn, isDisabled = false, onToggle, ...rowProps }) => {
+  const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onToggle(!isOn)}
+      trailing={
+        <View
+          style={[
+            styles.track,
+            { backgroundColor: isOn ? colors.primary : colors.switchTrack },
+            isDisabled && styles.disabled,
+          ]}
+        >
+          <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, thumbStyle]} />
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+};
+
+export default ToggleRow;
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 2, borderRadius: 14 },
+  thumb: { width: 24, height: 24, borderRadius: 12 },
+  disabled: { opacity: 0.4 },
+});
