@@ -7,7 +7,9 @@ from uuid import uuid4
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
+
+from homerow.extensions import db
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
@@ -36,5 +38,16 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        with connect_to_server(database_url) as connection:
-            connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
+        drop_database(database_url)
+
+
+def drop_database(database_url: str) -> None:
+    name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
+
+
+def delete_all_rows() -> None:
+    tables = reversed(db.metadata.sorted_tables)
+    db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))
+    db.session.commit()

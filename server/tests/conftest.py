@@ -2,9 +2,8 @@ import pytest
 from flask import Flask
 from flask.testing import FlaskClient
 from flask_migrate import upgrade
-from sqlalchemy import text
 
-from dev.database import create_temporary_database
+from dev.database import create_temporary_database, delete_all_rows
 from dev.settings import DEFAULT_ENVIRONMENT
 from homerow.app import create_app
 from homerow.config import load_settings
@@ -60,9 +59,7 @@ def app(migrated_app: Flask, outbox):
     with migrated_app.app_context():
         yield migrated_app
         db.session.rollback()
-        tables = reversed(db.metadata.sorted_tables)
-        db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))
-        db.session.commit()
+        delete_all_rows()
     for limiter in migrated_app.extensions["rate_limiters"]:
         limiter.storage.reset()
 

@@ -1,0 +1,3 @@
+const CheckInScreen = () => null;
+
+export default CheckInScreen;

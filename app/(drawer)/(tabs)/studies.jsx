@@ -1,0 +1,3 @@
+const StudiesScreen = () => null;
+
+export default StudiesScreen;

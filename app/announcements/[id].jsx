@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from "expo-router";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Paperclip from "lucide-react-native/icons/paperclip";
+
+import { openWebPage } from "@/components/navigation/links";
+import Screen from "@/components/navigation/Screen";
+import { AnnouncementBadges } from "@/components/news/AnnouncementCard";
+import QueryBody from "@/components/query/QueryBody";
+import AppText from "@/components/ui/AppText";
+import DetailHero from "@/components/ui/DetailHero";
+import Icon from "@/components/ui/Icon";
+import ListRow from "@/components/ui/ListRow";
+import RowGroup from "@/components/ui/RowGroup";
+import Tile from "@/components/ui/Tile";
+import { useAnnouncement } from "@/hooks/useAnnouncements";
+import { useClock } from "@/hooks/useClock";
+import { formatClockTime, formatFullDate } from "@/utils/dates";
+import { getHostname } from "@/utils/text";
+
+const renderHero = (announcement) => (
+  <DetailHero title={announcement.title}>
+    <AnnouncementBadges announcement={announcement} />
+  </DetailHero>
+);
+
+const AnnouncementScreen = () => {
+  const clock = useClock();
+  const query = useAnnouncement(useLocalSearchParams().id);
+  return (
+    <Screen title="News">
+      <QueryBody query={query} renderHero={renderHero} skeletonShape="cards">
+        {({ publishedAt, body, attachmentUrl }) => (
+          <>
+            <AppText variant="secondaryBold" color="textMuted">
+              {formatFullDate(publishedAt, clock)} at {formatClockTime(publishedAt, clock)}
+            </AppText>
+            <AppText variant="paragraph" selectable>
+              {body}
+            </AppText>
+            {attachmentUrl ? (
+              <RowGroup>
+                <ListRow
+                  role="link"
+                  title="Open attachment"
+                  subtitle={getHostname(attachmentUrl)}
+                  leading={<Tile icon={Paperclip} />}
+                  trailing={<Icon icon={ExternalLink} color="textMuted" size={18} />}
+                  onPress={() => openWebPage(attachmentUrl)}
+                />
+              </RowGroup>
+            ) : null}
+          </>
+        )}
+      </QueryBody>
+    </Screen>
+  );
+};
+
+export default AnnouncementScreen;

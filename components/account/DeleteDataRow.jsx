@@ -1,0 +1,3 @@
+const DeleteDataRow = () => null;
+
+export default DeleteDataRow;

@@ -1,0 +1,3 @@
+const CalendarSubscriptionButton = () => null;
+
+export default CalendarSubscriptionButton;

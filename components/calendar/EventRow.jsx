@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import ScanLine from "lucide-react-native/icons/scan-line";
+
+import Badge from "@/components/ui/Badge";
+import ListRow from "@/components/ui/ListRow";
+import { useClock } from "@/hooks/useClock";
+import { getCheckInStatus } from "@/utils/calendarItems";
+import { formatClockTime, formatDayAndTime, HOUR_MS, isWithinNextWeek } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+import ChangeNotice from "./ChangeNotice";
+import DateTile from "./DateTile";
+
+const describeEventTime = ({ startAt, endAt }, clock) => {
+  if (!isWithinNextWeek(startAt, clock)) return formatDayAndTime(startAt, clock);
+  if (Date.parse(startAt) > clock.now) return formatClockTime(startAt, clock);
+  const formatEnd =
+    Date.parse(endAt) - clock.now < 12 * HOUR_MS ? formatClockTime : formatDayAndTime;
+  return `until ${formatEnd(endAt, clock)}`;
+};
+
+/** An event with its date, for a list that is not grouped by day. */
+const EventRow = ({ event }) => {
+  const clock = useClock();
+  const isCheckInOpen = getCheckInStatus(event, clock) === "open";
+  return (
+    <ListRow
+      title={event.title}
+      subtitle={joinDetails(event.venue, describeEventTime(event, clock))}
+      leading={<DateTile timestamp={event.startAt} tone="teal" />}
+      badge={isCheckInOpen && <Badge label="Check in" tone="success" icon={ScanLine} />}
+      onPress={() => router.navigate(`/events/${event.id}`)}
+    >
+      <ChangeNotice item={event} />
+    </ListRow>
+  );
+};
+
+export default EventRow;

@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { RefreshControl } from "react-native";
+
+import { useColors } from "@/hooks/useColors";
+
+/** Returns a RefreshControl that spins for a pull, and not for a background refetch. */
+export const useRefreshControl = (query) => {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const handlePull = async () => {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  };
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handlePull}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+};

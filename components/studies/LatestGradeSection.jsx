@@ -1,0 +1,3 @@
+const LatestGradeSection = () => null;
+
+export default LatestGradeSection;

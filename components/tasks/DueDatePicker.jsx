@@ -1,0 +1,3 @@
+const DueDatePicker = () => null;
+
+export default DueDatePicker;

@@ -1,0 +1,3 @@
+const DueTasksBadge = () => null;
+
+export default DueTasksBadge;

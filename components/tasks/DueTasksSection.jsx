@@ -1,0 +1,3 @@
+const DueTasksSection = () => null;
+
+export default DueTasksSection;

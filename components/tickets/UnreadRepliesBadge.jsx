@@ -1,0 +1,3 @@
+const UnreadRepliesBadge = () => null;
+
+export default UnreadRepliesBadge;

@@ -1,0 +1,3 @@
+const OpenPollsBadge = () => null;
+
+export default OpenPollsBadge;

@@ -1,0 +1,3 @@
+const OpenPollsSection = () => null;
+
+export default OpenPollsSection;

@@ -1,0 +1,3 @@
+const PreviewDueDatePicker = () => null;
+
+export default PreviewDueDatePicker;

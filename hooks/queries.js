@@ -1,0 +1,56 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { createPersonalKey, queryClient } from "@/services/queryClient";
+import { useSessionStore } from "@/stores/session";
+
+/** Returns the signed-in account's ID, or null for a guest. */
+export const useUserId = () => useSessionStore((session) => session.userId);
+
+/** A query under the signed-in account's key. It is disabled for a guest. */
+export const usePersonalQuery = ({ queryKey, ...options }) => {
+  const userId = useUserId();
+  return useQuery({
+    queryKey: createPersonalKey(userId, ...queryKey),
+    enabled: userId !== null,
+    ...options,
+  });
+};
+
+export const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
+
+/** A record's query, which starts from its most recent copy in the lists under listKey. */
+export const useRecordQuery = ({ listKey, id, getRecord }) => {
+  const [cachedCopy] = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: listKey })
+    .map(({ state: { data = [], dataUpdatedAt } }) => ({
+      record: (data.pages ? flattenPages(data) : data).find((item) => item.id === id),
+      dataUpdatedAt,
+    }))
+    .filter(({ record }) => record)
+    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
+
+  return useQuery({
+    queryKey: ["record", ...listKey, id],
+    queryFn: () => getRecord(id),
+    initialData: cachedCopy?.record,
+    initialDataUpdatedAt: cachedCopy?.dataUpdatedAt,
+    refetchOnMount: "always",
+    gcTime: 0,
+  });
+};
+
+/** Presents named queries as one, whose data has the same names once every query has data. */
+export const combineQueries = (queriesByName) => {
+  const queries = Object.values(queriesByName);
+  const dataEntries = Object.entries(queriesByName).map(([name, query]) => [name, query.data]);
+  return {
+    data: queries.every((query) => query.data !== undefined)
+      ? Object.fromEntries(dataEntries)
+      : undefined,
+    dataUpdatedAt: Math.min(...queries.map((query) => query.dataUpdatedAt)),
+    error: queries.find((query) => query.error)?.error ?? null,
+    isFetching: queries.some((query) => query.isFetching),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+};

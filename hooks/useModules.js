@@ -1,0 +1,12 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { listModules } from "@/services/api/modules";
+import { createPublicKey } from "@/services/queryClient";
+
+const MODULES_QUERY = { queryKey: createPublicKey("modules"), queryFn: listModules };
+
+export const useModules = () => useQuery(MODULES_QUERY);
+
+/** Returns the cached module with this id, if there is one. It starts no request. */
+export const useCachedModule = (id) =>
+  useQuery({ ...MODULES_QUERY, enabled: false }).data?.find((module) => module.id === id);

@@ -1,0 +1,4 @@
+import { getPublicItems } from "./client";
+
+/** @returns {Promise<import("./client").Schemas["Module"][]>} */
+export const listModules = () => getPublicItems("/modules");

@@ -1,0 +1,9 @@
+import { createPersistedStore } from "./createPersistedStore";
+
+export const useSentFeedbackStore = createPersistedStore({
+  name: "sentFeedback",
+  version: 1,
+  initialState: {},
+});
+
+export const clearAccountFeedback = (userId) => {};

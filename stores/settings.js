@@ -1,0 +1,7 @@
+import { createPersistedStore } from "./createPersistedStore";
+
+export const useSettingsStore = createPersistedStore({
+  name: "settings",
+  version: 1,
+  initialState: {},
+});
