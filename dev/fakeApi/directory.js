@@ -1,3 +1,9 @@
-export const createState = () => ({});
+import { createResponse } from "./responses";
 
-export const handlers = {};
+export const createState = () => ({ clubs: [], staffContacts: [], faqs: [] });
+
+export const handlers = {
+  "GET /clubs": ({ state }) => createResponse({ items: state.clubs }),
+  "GET /staff": ({ state }) => createResponse({ items: state.staffContacts }),
+  "GET /faqs": ({ state }) => createResponse({ items: state.faqs }),
+};
