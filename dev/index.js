@@ -4,13 +4,17 @@ import AppRoot from "@/AppRoot";
 import DueDatePicker from "@/components/tasks/DueDatePicker";
 import { pickAttachments } from "@/services/attachmentPicker";
 import { configureNetwork } from "@/services/network";
+import { createPushService } from "@/services/push";
 import { createSocketService } from "@/services/socket";
+import { runBackgroundRefresh } from "@/stores/backgroundRefresh";
 import { showToast } from "@/stores/toast";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 
+import { createFakeNotifications } from "./fakeNotifications";
+import { createFakePush } from "./fakePush";
 import { pickPreviewAttachments } from "./preview/attachmentPicker";
 import PreviewDueDatePicker from "./preview/PreviewDueDatePicker";
 
@@ -19,23 +23,53 @@ const devServerHost = Constants.expoConfig.hostUri?.split(":")[0] ?? "localhost"
 // End-to-end tests set homerowDevOptions before the bundle loads.
 const options = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${devServerHost}:8000`,
+  pushService: process.env.EXPO_PUBLIC_PUSH_SERVICE,
+  notificationPermission: "granted",
   ...globalThis.homerowDevOptions,
 };
 
-const phoneServices = { openSystemSettings: openSettings, pickAttachments, DueDatePicker };
+const createPhoneServices = () => {
+  // Required here, because expo-notifications starts native listeners when it is imported.
+  const { defineBackgroundTask } = require("@/services/backgroundTask");
+  const { createNotificationService } = require("@/services/notifications");
+  return {
+    notificationService: createNotificationService(),
+    backgroundTask: defineBackgroundTask(() => runBackgroundRefresh(services)),
+    openSystemSettings: openSettings,
+    pickAttachments,
+    DueDatePicker,
+  };
+};
 
-const previewServices = {
-  openSystemSettings: () => showToast("On a phone, this opens Settings."),
-  pickAttachments: pickPreviewAttachments,
-  DueDatePicker: PreviewDueDatePicker,
+const createPreviewServices = () => {
+  const notificationService = createFakeNotifications({
+    permission: options.notificationPermission,
+    onPresent: (notification) =>
+      showToast(`Notification: ${notification.title}`, {
+        label: "Open",
+        onPress: () => notificationService.tapNotification(notification),
+      }),
+  });
+  return {
+    notificationService,
+    backgroundTask: { setEnabled: async () => {} },
+    openSystemSettings: () => showToast("On a phone, this opens Settings."),
+    pickAttachments: pickPreviewAttachments,
+    DueDatePicker: PreviewDueDatePicker,
+  };
 };
 
 configureNetwork(options.apiUrl);
 
+const socketService = createSocketService(options.apiUrl);
 const services = {
   apiUrl: options.apiUrl,
-  socketService: createSocketService(options.apiUrl),
-  ...(Platform.OS === "web" ? previewServices : phoneServices),
+  socketService,
+  pushService: options.pushService === "live" ? createPushService(socketService) : createFakePush(),
+  ...(Platform.OS === "web" ? createPreviewServices() : createPhoneServices()),
 };
+
+// Gives the debugger's console and end-to-end tests access to the stand-ins.
+globalThis.homerowDevServices = services;
 
 registerRootComponent(() => <AppRoot services={services} />);

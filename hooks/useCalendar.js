@@ -1,19 +1,26 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { getDeadline, listDeadlines } from "@/services/api/deadlines";
-import { getEvent, listEvents } from "@/services/api/events";
 import { createPublicKey } from "@/services/queryClient";
+import { refreshCalendarItem, refreshCalendarItems } from "@/stores/reminders";
 
 import { useRecordQuery } from "./queries";
 
-const EVENTS_KEY = createPublicKey("events");
-const DEADLINES_KEY = createPublicKey("deadlines");
+const LIST_KEYS = { event: createPublicKey("events"), deadline: createPublicKey("deadlines") };
 
-export const useEventList = () => useQuery({ queryKey: EVENTS_KEY, queryFn: listEvents });
+const useItemList = (itemType) =>
+  useQuery({ queryKey: LIST_KEYS[itemType], queryFn: () => refreshCalendarItems(itemType) });
 
-export const useEvent = (id) => useRecordQuery({ listKey: EVENTS_KEY, id, getRecord: getEvent });
+const useItem = (itemType, id) =>
+  useRecordQuery({
+    listKey: LIST_KEYS[itemType],
+    id,
+    getRecord: () => refreshCalendarItem(itemType, id),
+  });
 
-export const useDeadlineList = () => useQuery({ queryKey: DEADLINES_KEY, queryFn: listDeadlines });
+export const useEventList = () => useItemList("event");
 
-export const useDeadline = (id) =>
-  useRecordQuery({ listKey: DEADLINES_KEY, id, getRecord: getDeadline });
+export const useEvent = (id) => useItem("event", id);
+
+export const useDeadlineList = () => useItemList("deadline");
+
+export const useDeadline = (id) => useItem("deadline", id);

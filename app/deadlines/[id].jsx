@@ -6,6 +6,7 @@ import ChangeNotice from "@/components/calendar/ChangeNotice";
 import DueBadge from "@/components/calendar/DueBadge";
 import Screen from "@/components/navigation/Screen";
 import QueryBody from "@/components/query/QueryBody";
+import ReminderCard from "@/components/reminders/ReminderCard";
 import DetailHero from "@/components/ui/DetailHero";
 import ListRow from "@/components/ui/ListRow";
 import RowGroup from "@/components/ui/RowGroup";
@@ -14,6 +15,7 @@ import Tile from "@/components/ui/Tile";
 import { useDeadline } from "@/hooks/useCalendar";
 import { useClock } from "@/hooks/useClock";
 import { useCachedModule } from "@/hooks/useModules";
+import { isDeadlineUpcoming } from "@/utils/calendarItems";
 import { formatClockTime, formatFullDate } from "@/utils/dates";
 
 const renderHero = (deadline) => (
@@ -48,6 +50,9 @@ const DeadlineScreen = () => {
               )}
             </RowGroup>
             <TextSection title="Details" text={deadline.details} />
+            {isDeadlineUpcoming(deadline, clock) && (
+              <ReminderCard key={deadline.id} itemType="deadline" item={deadline} />
+            )}
           </>
         )}
       </QueryBody>

@@ -1,12 +1,15 @@
 import { router } from "expo-router";
 
+import ReminderBell from "@/components/reminders/ReminderBell";
 import ListRow from "@/components/ui/ListRow";
 import Tile from "@/components/ui/Tile";
 import { CATEGORIES } from "@/constants/categories";
 import { useClock } from "@/hooks/useClock";
 import { useCachedModule } from "@/hooks/useModules";
+import { useReminder } from "@/hooks/useReminder";
 import { formatEventInterval } from "@/utils/calendarItems";
 import { formatClockTime } from "@/utils/dates";
+import { formatLeadTime, getItemPath } from "@/utils/reminders";
 import { joinDetails } from "@/utils/text";
 
 import ChangeNotice from "./ChangeNotice";
@@ -15,17 +18,20 @@ import ChangeNotice from "./ChangeNotice";
 const CalendarRow = ({ itemType, item }) => {
   const clock = useClock();
   const module = useCachedModule(item.moduleId);
+  const reminder = useReminder(item.id);
   const isEvent = itemType === "event";
   const { tone, icon } = isEvent ? CATEGORIES.events : CATEGORIES.deadlines;
-  const subtitle = isEvent
+  const details = isEvent
     ? joinDetails(formatEventInterval(item, clock), item.venue)
     : joinDetails(`Due ${formatClockTime(item.dueAt, clock)}`, module?.code);
   return (
     <ListRow
       title={item.title}
-      subtitle={subtitle}
+      subtitle={joinDetails(details, reminder && `${formatLeadTime(reminder.leadMinutes)} before`)}
       leading={<Tile tone={tone} icon={icon} />}
-      onPress={() => router.navigate(`/${itemType}s/${item.id}`)}
+      trailing={null}
+      action={<ReminderBell itemType={itemType} item={item} />}
+      onPress={() => router.navigate(getItemPath({ itemType, itemId: item.id }))}
     >
       <ChangeNotice item={item} />
     </ListRow>

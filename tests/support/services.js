@@ -1,6 +1,8 @@
 import { EventEmitter } from "node:events";
 
 import DueDatePicker from "@/components/tasks/DueDatePicker";
+import { createFakeNotifications } from "@/dev/fakeNotifications";
+import { createFakePush } from "@/dev/fakePush";
 
 const createFakeSocketService = () => {
   const emitter = new EventEmitter();
@@ -22,6 +24,9 @@ const createFakeSocketService = () => {
 export const createTestServices = () => ({
   apiUrl: "https://homerow.college.example",
   socketService: createFakeSocketService(),
+  pushService: createFakePush(),
+  notificationService: createFakeNotifications(),
+  backgroundTask: { setEnabled: jest.fn() },
   openSystemSettings: jest.fn(),
   pickAttachments: jest.fn(),
   DueDatePicker,

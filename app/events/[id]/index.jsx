@@ -6,6 +6,7 @@ import ScanLine from "lucide-react-native/icons/scan-line";
 import ChangeNotice from "@/components/calendar/ChangeNotice";
 import Screen from "@/components/navigation/Screen";
 import QueryBody, { getAvailableData } from "@/components/query/QueryBody";
+import ReminderCard from "@/components/reminders/ReminderCard";
 import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import DetailHero from "@/components/ui/DetailHero";
@@ -76,6 +77,9 @@ const EventScreen = () => {
               />
             </RowGroup>
             <TextSection title="About" text={event.description} />
+            {Date.parse(event.startAt) > clock.now && (
+              <ReminderCard key={event.id} itemType="event" item={event} />
+            )}
           </>
         )}
       </QueryBody>
