@@ -1,0 +1,93 @@
+import Check from "lucide-react-native/icons/check";
+import Trash from "lucide-react-native/icons/trash";
+import { useEffect, useState } from "react";
+
+import SignInGate from "@/components/account/SignInGate";
+import DiscardGuard from "@/components/navigation/DiscardGuard";
+import { goBack } from "@/components/navigation/links";
+import Screen from "@/components/navigation/Screen";
+import Button from "@/components/ui/Button";
+import IconButton from "@/components/ui/IconButton";
+import ScrollBody from "@/components/ui/ScrollBody";
+import TextField from "@/components/ui/TextField";
+import { useUserId } from "@/hooks/queries";
+import { useServices } from "@/hooks/useServices";
+import { useTaskActions } from "@/hooks/useTasks";
+import { normalizeTask, validateTask } from "@/utils/tasks";
+
+/** The screen that adds or edits a personal task. It contains SignInGate, so input survives a 401. */
+const TaskForm = ({ task, isNew = false }) => {
+  const { DueDatePicker } = useServices();
+  const { saveTask, deleteTask } = useTaskActions();
+  const isSignedIn = useUserId() !== null;
+  // Only changed fields are held, so the others follow edits that arrive from another phone.
+  const [changes, setChanges] = useState({});
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+
+  const draft = { ...task, ...changes };
+  const errors = validateTask(draft);
+  const hasChanges = Object.entries(changes).some(
+    ([fieldName, value]) => (value ?? "") !== (task[fieldName] ?? ""),
+  );
+
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
+
+  const createChangeHandler = (fieldName) => (value) =>
+    setChanges((previousChanges) => ({ ...previousChanges, [fieldName]: value }));
+
+  const handleSavePress = async () => {
+    setShowsErrors(true);
+    if (Object.values(errors).some(Boolean)) return;
+    const message = isNew ? "Task added" : "Task saved";
+    // An unchanged copy would overwrite any edit from another phone that has not arrived yet.
+    setIsSaved(!hasChanges || (await saveTask(normalizeTask(draft), message)));
+  };
+
+  const handleDeletePress = async () => setIsSaved(await deleteTask(task));
+
+  return (
+    <Screen
+      title={isNew ? "New task" : "Edit task"}
+      actions={
+        isSignedIn && !isNew ? (
+          <IconButton
+            variant="onAppBar"
+            icon={Trash}
+            label="Delete task"
+            onPress={handleDeletePress}
+          />
+        ) : null
+      }
+      footer={isSignedIn && <Button label="Save task" icon={Check} onPress={handleSavePress} />}
+    >
+      <SignInGate subject="tasks">
+        <ScrollBody>
+          <TextField
+            label="Title"
+            placeholder="What do you need to do?"
+            value={draft.title}
+            error={showsErrors && errors.title}
+            onChangeText={createChangeHandler("title")}
+            autoFocus={isNew}
+            enterKeyHint="done"
+          />
+          <DueDatePicker value={draft.dueAt} onChange={createChangeHandler("dueAt")} />
+          <TextField
+            multiline
+            label="Notes"
+            placeholder="Add any details (optional)"
+            value={draft.notes ?? ""}
+            error={showsErrors && errors.notes}
+            onChangeText={createChangeHandler("notes")}
+          />
+        </ScrollBody>
+      </SignInGate>
+      <DiscardGuard hasChanges={hasChanges && !isSaved} />
+    </Screen>
+  );
+};
+
+export default TaskForm;
