@@ -7,12 +7,12 @@ import { clearTicketDrafts, countTicketDrafts } from "./ticketDrafts";
 const clearAccountData = (userId) => {
   clearAccountSubmissions(userId);
   clearTaskEdits(userId);
-  clearTicketDrafts(userId);
+  clearTicketDrafts();
   clearAccountFeedback(userId);
 };
 
 export const countUnsentWork = (userId) =>
-  countPendingSubmissions(userId) + countTaskEdits(userId) + countTicketDrafts(userId);
+  countPendingSubmissions(userId) + countTaskEdits(userId) + countTicketDrafts();
 
 export const startSession = ({ token, userId }) => {
   const session = useSessionStore.getState();
