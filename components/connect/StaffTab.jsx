@@ -1,0 +1,52 @@
+import Contact from "lucide-react-native/icons/contact";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useState } from "react";
+
+import QueryList from "@/components/query/QueryList";
+import Button from "@/components/ui/Button";
+import RowGroup from "@/components/ui/RowGroup";
+import SearchField from "@/components/ui/SearchField";
+import StateView from "@/components/ui/StateView";
+import { useStaffContacts } from "@/hooks/useDirectory";
+import { useSearchResults } from "@/hooks/useSearchResults";
+
+import EmptyDirectoryState from "./EmptyDirectoryState";
+import StaffRow from "./StaffRow";
+
+const SEARCH_FIELDS = ["name", "role", "officeHours"];
+
+const renderContact = (contact) => (
+  <RowGroup>
+    <StaffRow contact={contact} hasDivider />
+  </RowGroup>
+);
+
+const StaffTab = () => {
+  const query = useStaffContacts();
+  const [searchText, setSearchText] = useState("");
+  const contacts = useSearchResults(query.data, SEARCH_FIELDS, searchText);
+
+  const emptyState = searchText.trim() ? (
+    <StateView icon={SearchX} title="No one found" message="Try another name, role or subject.">
+      <Button label="Clear search" variant="secondary" onPress={() => setSearchText("")} />
+    </StateView>
+  ) : (
+    <EmptyDirectoryState
+      icon={Contact}
+      title="No staff listed yet"
+      message="The department office can put you in touch with anyone."
+    />
+  );
+
+  return (
+    <QueryList
+      query={query}
+      items={contacts}
+      header={<SearchField label="Search staff" value={searchText} onChangeText={setSearchText} />}
+      renderItem={renderContact}
+      emptyState={emptyState}
+    />
+  );
+};
+
+export default StaffTab;

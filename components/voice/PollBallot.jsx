@@ -1,0 +1,83 @@
+import { router } from "expo-router";
+import Circle from "lucide-react-native/icons/circle";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import Info from "lucide-react-native/icons/info";
+import { useState } from "react";
+
+import AppText from "@/components/ui/AppText";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import FieldError from "@/components/ui/FieldError";
+import Icon from "@/components/ui/Icon";
+import { useUserId } from "@/hooks/queries";
+import { useVoteSubmission } from "@/hooks/usePolls";
+import { getErrorMessage } from "@/utils/errorMessages";
+
+import PollOption, { PollOptionGroup } from "./PollOption";
+
+const getFootnote = (poll, isFetching) => {
+  if (poll.canVote) return "You can vote once, and your vote is final.";
+  if (poll.isClosed) return "Voting has ended. Pull down to see the results.";
+  return isFetching ? "Checking whether you've voted…" : "Reconnect to vote or to see your vote.";
+};
+
+const VoteError = ({ error }) => {
+  const isGuest = useUserId() === null;
+  if (error.code === "vote_duplicate" && isGuest) {
+    return (
+      <Banner
+        icon={Info}
+        message="Someone has already voted on this phone. Sign in to see your vote or cast your own."
+        action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
+      />
+    );
+  }
+  return <FieldError message={getErrorMessage(error)} />;
+};
+
+const PollBallot = ({ poll, isFetching }) => {
+  const submission = useVoteSubmission(poll.id);
+  const [selectedOptionId, setSelectedOptionId] = useState(null);
+  const [isValidated, setIsValidated] = useState(false);
+  // Staff can replace the options until the first vote, which invalidates a selection.
+  const hasSelection = poll.options.some(({ id }) => id === selectedOptionId);
+
+  const handleVotePress = () => {
+    setIsValidated(true);
+    if (hasSelection) submission.mutate(selectedOptionId);
+  };
+
+  return (
+    <>
+      <PollOptionGroup poll={poll}>
+        {poll.options.map(({ id, label }) => (
+          <PollOption
+            key={id}
+            label={label}
+            isChecked={id === selectedOptionId}
+            leading={
+              <Icon
+                icon={id === selectedOptionId ? CircleDot : Circle}
+                color={poll.canVote ? "primary" : "border"}
+              />
+            }
+            disabled={!poll.canVote || submission.isPending}
+            onPress={() => setSelectedOptionId(id)}
+          />
+        ))}
+      </PollOptionGroup>
+      {poll.canVote && (
+        <>
+          {isValidated && !hasSelection && <FieldError message="Choose an option" />}
+          {submission.error && hasSelection && <VoteError error={submission.error} />}
+          <Button label="Vote" isLoading={submission.isPending} onPress={handleVotePress} />
+        </>
+      )}
+      <AppText variant="caption" color="textMuted" isCentered>
+        {getFootnote(poll, isFetching)}
+      </AppText>
+    </>
+  );
+};
+
+export default PollBallot;

@@ -1,0 +1,5 @@
+import { getList } from "./client";
+
+/** @returns {Promise<import("./client").Schemas["OutcomePage"]>} */
+export const listOutcomes = (cursor) =>
+  getList("/outcomes", { params: { cursor }, isPublic: true });
