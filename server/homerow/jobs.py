@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 
 from homerow.accounts.expiry import delete_expired_credentials
 from homerow.attachments.operations import delete_unused_attachments
+from homerow.college_records.previews import delete_expired_previews
 from homerow.college_records.sync import sync_export_directory
 from homerow.core.clock import get_current_time
 from homerow.notifications.publishing import (
@@ -37,6 +38,7 @@ JOBS = [
     Job(send_day_before_notices, timedelta(minutes=1), "notifications"),
     Job(sync_export_directory, timedelta(seconds=30), "maintenance"),
     Job(delete_expired_credentials, timedelta(minutes=10), "maintenance"),
+    Job(delete_expired_previews, timedelta(minutes=10), "maintenance"),
     Job(delete_expired_entries, timedelta(hours=1), "maintenance"),
     Job(delete_unused_attachments, timedelta(hours=1), "maintenance"),
 ]

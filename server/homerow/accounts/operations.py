@@ -34,3 +34,14 @@ def revoke_staff_access(email: str) -> None:
         raise ApiError(404, "not_found", f"No staff account has email={email}")
     user.is_staff = False
     revoke_user_tokens(user.id)
+
+
+def revoke_colleague_access(user: User, email: str) -> None:
+    """Revoke the access of email only if user keeps theirs, so that one staff account remains."""
+    # The row locks serialise two accounts that revoke each other concurrently.
+    staff_emails = db.session.scalars(
+        select(User.email).where(User.is_staff).order_by(User.id).with_for_update(key_share=True)
+    )
+    if user.email not in set(staff_emails) - {email}:
+        raise ApiError(403, "own_access_required", "An account cannot revoke its own staff access")
+    revoke_staff_access(email)

@@ -25,13 +25,17 @@ CODE_REQUESTS_PER_ADDRESS = parse("3000/hour")
 blueprint = Blueprint("accounts", __name__)
 
 
+def enforce_code_request_limit() -> None:
+    enforce_address_limit(CODE_REQUESTS_PER_ADDRESS, "code_requests")
+
+
 @blueprint.post("/auth/request-code")
 @blueprint.arguments(CodeRequestSchema, as_kwargs=True)
 @blueprint.response(204)
 @document_errors(400)
 def request_code(email: str) -> None:
     """Email a sign-in code"""
-    enforce_address_limit(CODE_REQUESTS_PER_ADDRESS, "code_requests")
+    enforce_code_request_limit()
     send_sign_in_code(email)
 
 

@@ -3,11 +3,12 @@
 import hmac
 import math
 import secrets
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from homerow.accounts.models import KnownDevice, SignInCode, SignInFailure, User
@@ -113,6 +114,16 @@ def enforce_email_lock(email: str) -> None:
             f"The email has had {MAX_FAILURES_PER_EMAIL} incorrect codes in 24 hours",
             retry_after_seconds=count_seconds_until(oldest_counted_failure_at + LOCK_WINDOW),
         )
+
+
+def list_locked_emails() -> Sequence[str]:
+    return db.session.scalars(
+        select(SignInFailure.email)
+        .where(SignInFailure.failed_at > get_current_time() - LOCK_WINDOW)
+        .group_by(SignInFailure.email)
+        .having(func.count() >= MAX_FAILURES_PER_EMAIL)
+        .order_by(SignInFailure.email)
+    ).all()
 
 
 def clear_email_lock(email: str) -> None:

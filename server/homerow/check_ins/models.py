@@ -16,6 +16,7 @@ class CheckIn(Submission):
     __table_args__ = (
         create_student_id_constraint(),
         UniqueConstraint(*UNIQUE_COLUMN_NAMES),
+        Index(None, "recorded_at", "id"),
         Index(None, "event_id", "recorded_at", "id"),
     )
 

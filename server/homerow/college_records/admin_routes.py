@@ -3,15 +3,14 @@ from tempfile import TemporaryDirectory
 
 from flask import abort, request
 from marshmallow import RAISE
-from sqlalchemy import select
 from werkzeug.datastructures import FileStorage
 
 from homerow.college_records.kinds import ImportKind
 from homerow.college_records.models import ImportOutcome, ImportRun, ImportSource
-from homerow.college_records.operations import describe_failure, import_file
+from homerow.college_records.operations import describe_failure, import_file, list_import_runs
 from homerow.college_records.schemas import ImportOptionsSchema, ImportRunSchema, ImportUploadSchema
 from homerow.college_records.sheets import MAX_FILE_BYTES
-from homerow.core.pagination import Page, select_page
+from homerow.core.pagination import Page
 from homerow.core.schemas import CursorQuerySchema, create_page_schema
 from homerow.core.staff_api import create_staff_blueprint
 from homerow.errors import ApiError
@@ -62,6 +61,6 @@ def upload_export(kind: str, file: FileStorage, dry_run: bool, confirm_removals:
 @blueprint.get("/imports")
 @blueprint.arguments(CursorQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, create_page_schema(ImportRunSchema))
-def list_import_runs(cursor: str | None = None) -> Page:
+def get_import_log(cursor: str | None = None) -> Page:
     """List the import log, newest first"""
-    return select_page(select(ImportRun), [ImportRun.started_at, ImportRun.id], cursor)
+    return list_import_runs(cursor)

@@ -13,6 +13,7 @@ from homerow.college_records.models import ImportOutcome, ImportRun, ImportSourc
 from homerow.college_records.parser import GradeRow, ParseRequest, ProgressRow, StudentRow
 from homerow.college_records.parser_process import run_parser_process
 from homerow.college_records.staging import count_differences, replace_rows, stage_rows
+from homerow.core.pagination import Page, select_page
 from homerow.core.records import save_record
 from homerow.core.schemas import MAX_TITLE_LENGTH, UNSTORABLE_CHARACTER
 from homerow.extensions import db
@@ -105,6 +106,10 @@ def apply_rows(run: ImportRun, csv_content: bytes, confirm_removals: bool) -> Im
     if run.kind == ImportKind.GRADES:
         set_grade_sync_time(run.file_modified_at or run.started_at)
     return ImportOutcome.APPLIED
+
+
+def list_import_runs(cursor: str | None) -> Page:
+    return select_page(select(ImportRun), [ImportRun.started_at, ImportRun.id], cursor)
 
 
 def describe_failure(run: ImportRun) -> list[str]:

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import inspect, or_, select
 
@@ -24,12 +24,12 @@ def list_current_events() -> Sequence[Event]:
     ).all()
 
 
+def get_default_check_in_window(start_at: datetime, end_at: datetime) -> Values:
+    return {"check_in_opens_at": start_at - DEFAULT_CHECK_IN_LEAD, "check_in_closes_at": end_at}
+
+
 def save_event(event: Event, values: Values) -> Event:
-    values = {
-        "check_in_opens_at": values["start_at"] - DEFAULT_CHECK_IN_LEAD,
-        "check_in_closes_at": values["end_at"],
-        **values,
-    }
+    values = get_default_check_in_window(values["start_at"], values["end_at"]) | values
     if values["end_at"] <= values["start_at"]:
         raise InvalidFieldsError({"endAt": ["Must be after the start."]})
     if values["check_in_closes_at"] <= values["check_in_opens_at"]:
