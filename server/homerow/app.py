@@ -11,6 +11,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from homerow.accounts.access import load_user_from_request
 from homerow.config import Settings
+from homerow.console.registration import register_console
 from homerow.core.mail import Mailer, send_smtp_message
 from homerow.core.openapi import create_api
 from homerow.core.rate_limits import register_rate_limits
@@ -55,6 +56,7 @@ def create_app(settings: Settings, mailer: Mailer = send_smtp_message) -> Flask:
     register_sockets(app)
     register_rate_limits(app)
     register_features(app, create_api(app))
+    register_console(app)
     register_error_handlers(app)
     app.after_request(set_default_headers)
 

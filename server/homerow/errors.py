@@ -1,10 +1,12 @@
-"""The API's error format: {"code", "message", "fieldErrors"?}."""
+"""The API's error format: {"code", "message", "fieldErrors"?}. The console gets a page instead."""
 
 from typing import Any
 
-from flask import Flask, Response, current_app, jsonify
+from flask import Flask, Response, current_app, jsonify, render_template, request
 from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException
+
+from homerow.core.sessions import is_console_request
 
 FieldErrors = dict[str, list[str]]
 
@@ -53,11 +55,17 @@ def flatten_field_errors(messages: dict[Any, Any], prefix: str = "") -> FieldErr
     return field_errors
 
 
-def handle_api_error(error: ApiError) -> Response:
+def render_error(error: ApiError) -> Response:
+    if is_console_request(request):
+        return Response(render_template("console/error.html", status=error.status))
     body: dict[str, Any] = {"code": error.code, "message": error.message}
     if error.field_errors:
         body["fieldErrors"] = error.field_errors
-    response = jsonify(body)
+    return jsonify(body)
+
+
+def handle_api_error(error: ApiError) -> Response:
+    response = render_error(error)
     response.status_code = error.status
     if error.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(max(1, error.retry_after_seconds))

@@ -337,6 +337,9 @@ def upgrade() -> None:
         ["event_id", "recorded_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_check_ins_recorded_at_id"), "check_ins", ["recorded_at", "id"], unique=False
+    )
     op.create_table(
         "deadlines",
         sa.Column("id", sa.Uuid(), nullable=False),

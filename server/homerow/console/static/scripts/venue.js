@@ -1,0 +1,5 @@
+document.getElementById("print").addEventListener("click", () => window.print());
+
+document
+  .getElementById("full-screen")
+  .addEventListener("click", () => document.documentElement.requestFullscreen());
