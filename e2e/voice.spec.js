@@ -11,7 +11,7 @@ const createPoll = (staff) =>
     options: [{ label: "Evenings" }, { label: "Saturdays" }],
   });
 
-/** Waits out the server's 1-second cache of a public list. */
+/** Polls path until it lists the record, because the server caches a public list for 1 second. */
 const waitUntilListed = (client, path, { id }) =>
   expect.poll(async () => (await client.get(path)).items.map((item) => item.id)).toContain(id);
 

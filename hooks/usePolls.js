@@ -13,8 +13,7 @@ import { useClock } from "./useClock";
 
 export const POLLS_QUERY = { queryKey: createPublicKey("polls"), queryFn: listPolls };
 
-// The refetch after one of these unmounts the ballot and its error, so a toast gives the reason.
-const FINAL_ERROR_CODES = ["vote_duplicate", "poll_closed", "not_found"];
+const UNAVAILABLE_POLL_CODES = ["poll_closed", "not_found"];
 
 /** The polls with their voting state. Cached polls are available before /votes has loaded. */
 export const usePolls = (queryOptions) => {
@@ -56,7 +55,9 @@ export const useVoteSubmission = (pollId) => {
         queryClient.invalidateQueries({ queryKey: POLLS_QUERY.queryKey }),
         queryClient.invalidateQueries({ queryKey: votesKey }),
       ]);
-      if (FINAL_ERROR_CODES.includes(error.code)) showToast(getErrorMessage(error));
+      // In these cases the refetch unmounts the ballot and its error, so a toast gives the reason.
+      const hasVote = queryClient.getQueryData(votesKey)?.some((vote) => vote.pollId === pollId);
+      if (hasVote || UNAVAILABLE_POLL_CODES.includes(error.code)) showToast(getErrorMessage(error));
     },
   });
 };

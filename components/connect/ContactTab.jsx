@@ -34,6 +34,7 @@ const ContactTab = () => {
               title="Email us"
               subtitle={departmentEmail}
               leading={<Tile icon={Mail} />}
+              trailing={null}
               onPress={() => composeEmail(departmentEmail)}
             />
             {departmentPhone ? (
@@ -42,6 +43,7 @@ const ContactTab = () => {
                 title="Call us"
                 subtitle={departmentPhone}
                 leading={<Tile icon={Phone} />}
+                trailing={null}
                 onPress={() => dialNumber(departmentPhone)}
               />
             ) : null}

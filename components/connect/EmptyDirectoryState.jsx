@@ -1,16 +1,11 @@
-import { router } from "expo-router";
-
+import { selectTab } from "@/components/navigation/TabbedScreen";
 import Button from "@/components/ui/Button";
 import StateView from "@/components/ui/StateView";
 
 /** A StateView for an empty tab of Connect, which offers the Contact tab. */
 const EmptyDirectoryState = (stateProps) => (
   <StateView {...stateProps}>
-    <Button
-      label="Contact us"
-      variant="secondary"
-      onPress={() => router.setParams({ tab: "contact" })}
-    />
+    <Button label="Contact us" variant="secondary" onPress={() => selectTab("contact")} />
   </StateView>
 );
 

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 
+import { selectTab } from "@/components/navigation/TabbedScreen";
 import QuerySectionList from "@/components/query/QuerySectionList";
 import ListRow from "@/components/ui/ListRow";
 import RowGroup from "@/components/ui/RowGroup";
@@ -26,7 +26,7 @@ const HelpTab = () => {
               title="Still stuck?"
               subtitle="Contact the department"
               leading={<Tile icon={LifeBuoy} />}
-              onPress={() => router.setParams({ tab: "contact" })}
+              onPress={() => selectTab("contact")}
             />
           </RowGroup>
         )

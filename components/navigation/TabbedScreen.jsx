@@ -7,6 +7,8 @@ import { useColors } from "@/hooks/useColors";
 
 import Screen from "./Screen";
 
+export const selectTab = (value) => router.setParams({ tab: value });
+
 /**
  * A Screen that shows the tab named by the `tab` route parameter, or else the first one.
  * `tabs` is [{ value, label, content }].
@@ -22,7 +24,7 @@ const TabbedScreen = ({ title, tabs }) => {
           label={title}
           options={tabs}
           value={selectedTab.value}
-          onChange={(value) => router.setParams({ tab: value })}
+          onChange={selectTab}
         />
       </View>
       {selectedTab.content}

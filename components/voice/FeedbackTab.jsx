@@ -1,17 +1,16 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import Button from "@/components/ui/Button";
-import FieldError from "@/components/ui/FieldError";
 import RowGroup from "@/components/ui/RowGroup";
 import ScrollBody from "@/components/ui/ScrollBody";
 import SelectField from "@/components/ui/SelectField";
 import TextField from "@/components/ui/TextField";
 import { SPACING } from "@/constants/theme";
-import { getErrorMessage } from "@/utils/errorMessages";
 import { FEEDBACK_TOPICS, formatFeedbackLength } from "@/utils/feedback";
 
 import AnonymityRow from "./AnonymityRow";
 import FeedbackResult from "./FeedbackResult";
+import SubmissionError from "./SubmissionError";
 
 const TOPIC_OPTIONS = FEEDBACK_TOPICS.map((topic) => ({ value: topic, label: topic }));
 
@@ -54,7 +53,7 @@ const FeedbackTab = ({ form: { draft, errors, submission, updateDraft, submitDra
         />
       </RowGroup>
       <View style={styles.footer}>
-        <FieldError message={submission.error && getErrorMessage(submission.error)} />
+        <SubmissionError error={submission.error} />
         <Button label="Send feedback" isLoading={submission.isPending} onPress={handleSendPress} />
       </View>
     </ScrollBody>

@@ -10,16 +10,14 @@ import { usePolls } from "@/hooks/usePolls";
 import { formatClosingTime } from "@/utils/polls";
 import { joinDetails } from "@/utils/text";
 
-import { VotedBadge } from "./PollBadges";
-
 const PollRow = ({ poll }) => {
+  const clock = useClock();
   const { label, tone, icon } = POLL_KINDS[poll.kind];
   return (
     <ListRow
       title={poll.question}
-      subtitle={joinDetails(label, formatClosingTime(poll, useClock()))}
+      subtitle={joinDetails(label, poll.vote ? "You voted" : formatClosingTime(poll, clock))}
       leading={<Tile tone={tone} icon={icon} />}
-      badge={poll.vote && <VotedBadge />}
       onPress={() => router.navigate(`/polls/${poll.id}`)}
     />
   );

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 
+import { selectTab } from "@/components/navigation/TabbedScreen";
 import QueryList from "@/components/query/QueryList";
 import Button from "@/components/ui/Button";
 import StateView from "@/components/ui/StateView";
@@ -18,11 +18,7 @@ const OutcomesTab = () => (
         title="No changes yet"
         message="When student feedback leads to a change, you'll see it here."
       >
-        <Button
-          label="Write feedback"
-          variant="secondary"
-          onPress={() => router.setParams({ tab: "feedback" })}
-        />
+        <Button label="Write feedback" variant="secondary" onPress={() => selectTab("feedback")} />
       </StateView>
     }
   />

@@ -5,12 +5,10 @@ import { POLL_KINDS } from "@/constants/pollKinds";
 import { useClock } from "@/hooks/useClock";
 import { formatClosingTime } from "@/utils/polls";
 
-export const VotedBadge = () => <Badge label="You voted" tone="success" icon={Check} />;
-
 const PollBadges = ({ poll }) => (
   <>
     {poll.kind === "survey" && <Badge {...POLL_KINDS.survey} />}
-    {poll.vote && <VotedBadge />}
+    {poll.vote && <Badge label="You voted" tone="success" icon={Check} />}
     <Badge
       label={formatClosingTime(poll, useClock())}
       tone={poll.vote || poll.isClosed ? "neutral" : "warning"}

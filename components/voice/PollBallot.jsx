@@ -1,19 +1,17 @@
 import { router } from "expo-router";
 import Circle from "lucide-react-native/icons/circle";
 import CircleDot from "lucide-react-native/icons/circle-dot";
-import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
 
 import AppText from "@/components/ui/AppText";
-import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import FieldError from "@/components/ui/FieldError";
 import Icon from "@/components/ui/Icon";
 import { useUserId } from "@/hooks/queries";
 import { useVoteSubmission } from "@/hooks/usePolls";
-import { getErrorMessage } from "@/utils/errorMessages";
 
 import PollOption, { PollOptionGroup } from "./PollOption";
+import SubmissionError from "./SubmissionError";
 
 const getFootnote = (poll, isFetching) => {
   if (poll.canVote) return "You can vote once, and your vote is final.";
@@ -21,26 +19,22 @@ const getFootnote = (poll, isFetching) => {
   return isFetching ? "Checking whether you've voted…" : "Reconnect to vote or to see your vote.";
 };
 
-const VoteError = ({ error }) => {
-  const isGuest = useUserId() === null;
-  if (error.code === "vote_duplicate" && isGuest) {
-    return (
-      <Banner
-        icon={Info}
-        message="Someone has already voted on this phone. Sign in to see your vote or cast your own."
-        action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
-      />
-    );
-  }
-  return <FieldError message={getErrorMessage(error)} />;
-};
+const SignInPrompt = () => (
+  <>
+    <FieldError message="Someone has already voted on this phone. Sign in to see your vote or cast your own." />
+    <Button label="Sign in" variant="secondary" onPress={() => router.navigate("/sign-in")} />
+  </>
+);
 
 const PollBallot = ({ poll, isFetching }) => {
+  const isGuest = useUserId() === null;
   const submission = useVoteSubmission(poll.id);
   const [selectedOptionId, setSelectedOptionId] = useState(null);
   const [isValidated, setIsValidated] = useState(false);
   // Staff can replace the options until the first vote, which invalidates a selection.
   const hasSelection = poll.options.some(({ id }) => id === selectedOptionId);
+  // The server hides an account's vote from a guest, so this refusal leaves no vote to show.
+  const needsSignIn = isGuest && submission.error?.code === "vote_duplicate";
 
   const handleVotePress = () => {
     setIsValidated(true);
@@ -66,10 +60,11 @@ const PollBallot = ({ poll, isFetching }) => {
           />
         ))}
       </PollOptionGroup>
-      {poll.canVote && (
+      {poll.canVote && needsSignIn && <SignInPrompt />}
+      {poll.canVote && !needsSignIn && (
         <>
           {isValidated && !hasSelection && <FieldError message="Choose an option" />}
-          {submission.error && hasSelection && <VoteError error={submission.error} />}
+          {hasSelection && <SubmissionError error={submission.error} />}
           <Button label="Vote" isLoading={submission.isPending} onPress={handleVotePress} />
         </>
       )}

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import Vote from "lucide-react-native/icons/vote";
 
+import { selectTab } from "@/components/navigation/TabbedScreen";
 import QueryList from "@/components/query/QueryList";
 import Button from "@/components/ui/Button";
 import StateView from "@/components/ui/StateView";
@@ -23,7 +23,7 @@ const PollsTab = () => {
           <Button
             label="Write feedback"
             variant="secondary"
-            onPress={() => router.setParams({ tab: "feedback" })}
+            onPress={() => selectTab("feedback")}
           />
         </StateView>
       }
