@@ -8,17 +8,10 @@ import {
   sendTaskEdit,
   useTaskEditStore,
 } from "@/stores/taskEdits";
+import { getBackoffDelayMs } from "@/utils/submissions";
 
 import { useUserId } from "./queries";
 import { getCachedTaskList } from "./useTasks";
-
-const MIN_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 60_000;
-
-const getRetryDelayMs = (failureCount, { retryAfterSeconds }) =>
-  retryAfterSeconds
-    ? retryAfterSeconds * 1000
-    : Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
 
 /** Sends the signed-in account's pending edits, one at a time. Returns a function that stops it. */
 const startTaskSync = () => {
@@ -42,10 +35,11 @@ const startTaskSync = () => {
     sendNextEdit();
   };
 
-  const handleFailure = (error) => {
+  const handleFailure = ({ retryAfterSeconds }) => {
     isSending = false;
-    retryTimer = setTimeout(sendNextEdit, getRetryDelayMs(failureCount, error));
     failureCount += 1;
+    const delayMs = retryAfterSeconds ? retryAfterSeconds * 1000 : getBackoffDelayMs(failureCount);
+    retryTimer = setTimeout(sendNextEdit, delayMs);
   };
 
   const unsubscribeFunctions = [

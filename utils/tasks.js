@@ -65,9 +65,9 @@ export const validateTask = ({ title, notes }) => ({
   notes: validateLength(notes ?? "", MAX_NOTES_LENGTH),
 });
 
-/** Returns task with its text as the server stores it. */
+/** Returns task with a single-line title, and with trimmed notes or null. */
 export const normalizeTask = (task) => ({
   ...task,
-  title: task.title.trim(),
+  title: task.title.trim().replace(/\s+/g, " "),
   notes: task.notes?.trim() || null,
 });

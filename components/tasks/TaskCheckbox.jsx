@@ -2,7 +2,7 @@ import { Checkbox } from "expo-checkbox";
 import { StyleSheet, View } from "react-native";
 
 import Touchable from "@/components/ui/Touchable";
-import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { useTaskActions } from "@/hooks/useTasks";
 
@@ -20,8 +20,15 @@ const TaskCheckbox = ({ task }) => {
       onPress={() => toggleTask(task)}
       style={styles.target}
     >
-      <View aria-hidden style={styles.inert}>
-        <Checkbox value={task.done} color={colors.primaryEdge} style={styles.box} />
+      <View
+        aria-hidden
+        style={[styles.outline, { borderColor: task.done ? colors.primaryEdge : colors.primary }]}
+      >
+        <Checkbox
+          value={task.done}
+          color={colors.primaryEdge}
+          style={task.done ? styles.checked : styles.unchecked}
+        />
       </View>
     </Touchable>
   );
@@ -31,6 +38,15 @@ export default TaskCheckbox;
 
 const styles = StyleSheet.create({
   target: { alignItems: "center", marginLeft: (BOX_SIZE - MIN_TOUCH_SIZE) / 2 },
-  inert: { pointerEvents: "none" },
-  box: { width: BOX_SIZE, height: BOX_SIZE, borderRadius: RADII.badge },
+  outline: {
+    width: BOX_SIZE,
+    height: BOX_SIZE,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADII.badge,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
+  checked: { width: "100%", height: "100%" },
+  // Only the themed outline shows, because Checkbox has no prop for its unchecked fill.
+  unchecked: { opacity: 0 },
 });

@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import SignInGate from "@/components/account/SignInGate";
 import DiscardGuard from "@/components/navigation/DiscardGuard";
@@ -10,6 +11,7 @@ import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import ScrollBody from "@/components/ui/ScrollBody";
 import TextField from "@/components/ui/TextField";
+import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useUserId } from "@/hooks/queries";
 import { useServices } from "@/hooks/useServices";
 import { useTaskActions } from "@/hooks/useTasks";
@@ -66,6 +68,7 @@ const TaskForm = ({ task, isNew = false }) => {
       <SignInGate subject="tasks">
         <ScrollBody>
           <TextField
+            multiline
             label="Title"
             placeholder="What do you need to do?"
             value={draft.title}
@@ -73,6 +76,8 @@ const TaskForm = ({ task, isNew = false }) => {
             onChangeText={createChangeHandler("title")}
             autoFocus={isNew}
             enterKeyHint="done"
+            submitBehavior="blurAndSubmit"
+            style={styles.title}
           />
           <DueDatePicker value={draft.dueAt} onChange={createChangeHandler("dueAt")} />
           <TextField
@@ -91,3 +96,7 @@ const TaskForm = ({ task, isNew = false }) => {
 };
 
 export default TaskForm;
+
+const styles = StyleSheet.create({
+  title: { minHeight: MIN_TOUCH_SIZE },
+});

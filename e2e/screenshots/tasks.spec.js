@@ -22,8 +22,10 @@ test("tasks: list, details and forms", async ({ page, openApp, capture }) => {
   await pressButton(page, "Back");
   await capture("task-discard");
   await pressButton(page, "Discard");
-  await pressButton(page, "Hide done tasks");
+  await page.getByRole("checkbox", { name: "Renew library books" }).hover();
   await page.mouse.wheel(0, 5000);
+  await capture("tasks-done");
+  await pressButton(page, "Hide done tasks");
   await capture("tasks-done-hidden");
   await pressButton(page, "Back");
   await page.getByRole("checkbox", { name: "Update my CV" }).hover();
