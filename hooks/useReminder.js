@@ -1,14 +1,6 @@
-import { removeReminder, saveReminder, useReminderStore } from "@/stores/reminders";
-import { showToast } from "@/stores/toast";
-import { formatDayAndTime } from "@/utils/dates";
-import {
-  createReminder,
-  findLongestLeadTime,
-  getTriggerTime,
-  isTriggerPast,
-} from "@/utils/reminders";
+import { saveReminder, useReminderStore } from "@/stores/reminders";
+import { createReminder, findLongestLeadTime, isTriggerPast } from "@/utils/reminders";
 
-import { useClock } from "./useClock";
 import { useNotificationPermission } from "./useNotificationPermission";
 
 /** Returns the item's reminder, or undefined. */
@@ -16,21 +8,17 @@ export const useReminder = (itemId) =>
   useReminderStore(({ reminders }) => reminders.find((reminder) => reminder.itemId === itemId));
 
 /**
- * Returns the actions on an item's reminder. `onValidation` receives null for a valid lead time, and
- * { message, action } for one that has passed, where action sets a shorter one if any is left.
+ * `onSet` receives the saved reminder. `onTooLate` receives { message, action } for a lead time that
+ * has passed, where action sets a shorter one if any is left.
  */
-export const useReminderActions = ({ itemType, item, onValidation }) => {
-  const clock = useClock();
+export const useReminderActions = ({ itemType, item, onSet, onTooLate }) => {
   const { requestPermission } = useNotificationPermission();
 
   const validateLeadTime = (leadMinutes) => {
     const reminder = createReminder(itemType, item, leadMinutes);
-    if (!isTriggerPast(reminder, Date.now())) {
-      onValidation(null);
-      return true;
-    }
+    if (!isTriggerPast(reminder, Date.now())) return true;
     const option = findLongestLeadTime(reminder, Date.now());
-    onValidation({
+    onTooLate({
       message: "Too late for this reminder",
       action: option && { label: `Use ${option.label}`, onPress: () => setReminder(option.value) },
     });
@@ -38,20 +26,13 @@ export const useReminderActions = ({ itemType, item, onValidation }) => {
   };
 
   const setReminder = async (leadMinutes) => {
-    if (!validateLeadTime(leadMinutes)) return;
-    if (!(await requestPermission())) return;
+    if (!validateLeadTime(leadMinutes) || !(await requestPermission())) return;
     // The trigger time can pass while the permission prompt is open.
     if (!validateLeadTime(leadMinutes)) return;
     const reminder = createReminder(itemType, item, leadMinutes);
-    showToast(`Reminder set for ${formatDayAndTime(getTriggerTime(reminder), clock)}`);
     saveReminder(reminder);
+    onSet(reminder);
   };
 
-  const clearReminder = () => {
-    onValidation(null);
-    showToast("Reminder removed");
-    removeReminder(item.id);
-  };
-
-  return { validateLeadTime, setReminder, clearReminder };
+  return { validateLeadTime, setReminder };
 };

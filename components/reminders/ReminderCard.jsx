@@ -10,6 +10,7 @@ import ToggleRow from "@/components/ui/ToggleRow";
 import { useAccessibilityAnnouncement } from "@/hooks/useAccessibilityAnnouncement";
 import { useClock } from "@/hooks/useClock";
 import { useReminder, useReminderActions } from "@/hooks/useReminder";
+import { removeReminder } from "@/stores/reminders";
 import { useSettingsStore } from "@/stores/settings";
 import { formatDayAndTime } from "@/utils/dates";
 import { getTriggerTime, isTriggerPast, LEAD_TIME_OPTIONS } from "@/utils/reminders";
@@ -17,7 +18,7 @@ import { getTriggerTime, isTriggerPast, LEAD_TIME_OPTIONS } from "@/utils/remind
 import PermissionBanner from "./PermissionBanner";
 
 const describeReminder = (reminder, clock) => {
-  if (!reminder) return "Choose how long before";
+  if (!reminder) return "Not set";
   const triggerText = formatDayAndTime(getTriggerTime(reminder), clock);
   return `${isTriggerPast(reminder, clock.now) ? "Was set" : "Set"} for ${triggerText}`;
 };
@@ -28,21 +29,24 @@ const ReminderCard = ({ itemType, item }) => {
   const defaultLeadMinutes = useSettingsStore((settings) => settings.defaultLeadMinutes);
   const [draftLeadMinutes, setDraftLeadMinutes] = useState(defaultLeadMinutes);
   const [error, setError] = useState(null);
-  const { validateLeadTime, setReminder, clearReminder } = useReminderActions({
+  const { validateLeadTime, setReminder } = useReminderActions({
     itemType,
     item,
-    onValidation: setError,
+    onSet: () => setError(null),
+    onTooLate: setError,
   });
   useAccessibilityAnnouncement(error?.message);
   const selectedLeadMinutes = reminder?.leadMinutes ?? draftLeadMinutes;
 
   const handleReminderToggle = (isOn) => {
+    setError(null);
     setDraftLeadMinutes(selectedLeadMinutes);
     if (isOn) setReminder(selectedLeadMinutes);
-    else clearReminder();
+    else removeReminder(item.id);
   };
 
   const handleLeadTimeChange = (leadMinutes) => {
+    setError(null);
     setDraftLeadMinutes(leadMinutes);
     if (reminder) setReminder(leadMinutes);
     else validateLeadTime(leadMinutes);

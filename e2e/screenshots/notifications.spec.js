@@ -19,20 +19,29 @@ test("settings without permission", async ({ page, openApp, capture }) => {
   await capture("settings-denied");
 });
 
-test("reminders", async ({ page, staff, openApp, capture }) => {
+test("reminder bells", async ({ page, staff, openApp, capture }) => {
   await staff.post("/admin/deadlines", { title: LONG_TITLE, dueAt: getOffsetTime({ hours: 2 }) });
   await openApp("/calendar");
-  await page.getByRole("switch", { name: LONG_TITLE }).click();
+  const bell = page.getByRole("switch", { name: LONG_TITLE });
+  await bell.click();
   await capture("reminder-bell-too-late");
-  await page.getByRole("button", { name: LONG_TITLE }).click();
-  await page.getByRole("radio", { name: "3 days" }).click();
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.getByRole("radio", { name: "3 days" }).scrollIntoViewIfNeeded();
-  await capture("reminder-card-too-late");
-  await page.getByRole("radio", { name: "1 hour" }).click();
-  await page.getByRole("switch", { name: "Choose how long before" }).click();
-  await capture("reminder-card-set");
-  await page.goBack();
-  await expect(page.getByRole("switch", { name: LONG_TITLE })).toBeChecked();
+  await bell.click();
+  await page.getByRole("button", { name: "Use 1 hour" }).click();
+  await expect(bell).toBeChecked();
   await capture("reminder-bell-set");
+});
+
+test("reminder card", async ({ page, staff, openApp, capture }) => {
+  const { id } = await staff.post("/admin/events", {
+    title: "Game jam",
+    venue: "Lab 4",
+    startAt: getOffsetTime({ days: 2 }),
+    endAt: getOffsetTime({ days: 2, hours: 2 }),
+  });
+  await openApp(`/events/${id}`);
+  await page.getByRole("radio", { name: "3 days" }).click();
+  await capture("reminder-card-too-late");
+  await page.getByRole("button", { name: "Use 1 day" }).click();
+  await expect(page.getByRole("switch", { name: "Remind me" })).toBeChecked();
+  await capture("reminder-card-set");
 });
