@@ -1,3 +1,6 @@
+import { createPersonalKey, queryClient } from "@/services/queryClient";
+
+import { PERSISTED_STORES } from "./persistedStores";
 import { clearAccountFeedback } from "./sentFeedback";
 import { revokePendingTokens, setSession, useSessionStore } from "./session";
 import { clearAccountSubmissions, countPendingSubmissions } from "./submissionQueue";
@@ -28,4 +31,17 @@ export const signOut = () => {
   setSession({ token: null, userId: null });
   clearAccountData(userId);
   revokePendingTokens();
+};
+
+/** Keeps the deviceId, because a new one would allow a second vote, and the tokens to revoke. */
+export const clearPhoneData = async () => {
+  setSession({ token: null, userId: null });
+  clearTicketDrafts();
+  queryClient.resetQueries({ queryKey: createPersonalKey(null) });
+  const writeResults = await Promise.all(
+    PERSISTED_STORES.filter((store) => store !== useSessionStore).map((store) =>
+      store.setState(store.getInitialState(), true),
+    ),
+  );
+  if (writeResults.includes(false)) throw new Error("A store's stored state was not overwritten");
 };
