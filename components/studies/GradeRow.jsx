@@ -1,10 +1,10 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
 import Badge from "@/components/ui/Badge";
 import ListRow from "@/components/ui/ListRow";
 import Tile from "@/components/ui/Tile";
-import { COMPACT_FONT_SCALE } from "@/constants/theme";
+import { COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/useClock";
 import { formatDayAndMonth } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
@@ -19,6 +19,19 @@ const GradeRow = ({ grade, showsModule, onPress }) => {
   const subtitle = joinDetails(showsModule && moduleCode, `Released ${releaseDate}`);
   const isLongLetter = letter.length > MAX_TILE_LETTER_LENGTH;
   const spokenParts = [assessment, `${score} out of 100`, letter && `grade ${letter}`, subtitle];
+  const isLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+
+  const result = (
+    <View style={styles.result}>
+      <AppText variant="title" color="primary">
+        {score}
+      </AppText>
+      {letter && !isLongLetter ? (
+        <Tile label={letter} tone={TOP_LETTER_PATTERN.test(letter) ? "success" : "primary"} />
+      ) : null}
+    </View>
+  );
+
   return (
     <ListRow
       accessible
@@ -27,16 +40,8 @@ const GradeRow = ({ grade, showsModule, onPress }) => {
       title={assessment}
       subtitle={subtitle}
       onPress={onPress}
-      trailing={
-        <>
-          <AppText variant="title" color="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {score}
-          </AppText>
-          {letter && !isLongLetter ? (
-            <Tile label={letter} tone={TOP_LETTER_PATTERN.test(letter) ? "success" : "primary"} />
-          ) : null}
-        </>
-      }
+      trailing={isLargeText ? null : result}
+      badge={isLargeText && result}
     >
       {isLongLetter && <Badge label={letter} style={styles.longLetter} />}
     </ListRow>
@@ -46,5 +51,6 @@ const GradeRow = ({ grade, showsModule, onPress }) => {
 export default GradeRow;
 
 const styles = StyleSheet.create({
+  result: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   longLetter: { alignSelf: "flex-start", marginTop: 2 },
 });
