@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildDeadline, buildModule, buildUser } from "@/tests/factories/content";
 import { buildGrade, buildModuleProgress, buildProgress } from "@/tests/factories/studies";
+import { buildTask } from "@/tests/factories/tasks";
 import { completeSignIn, pressButton, pullToRefresh } from "@/tests/support/actions";
 import { api, renderApp, restartApp, setOnline } from "@/tests/support/app";
 import { getOffsetTime } from "@/tests/support/times";
@@ -52,6 +53,17 @@ it.each([
   await renderStudies();
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("counts the tasks due within a week", async () => {
+  const user = buildUser();
+  api.state.tasksByUserId[user.id] = [1, 5, 20].map((days) =>
+    buildTask({ dueAt: getOffsetTime({ days }) }),
+  );
+
+  await renderStudies(user);
+
+  expect(screen.getByText("2 due this week")).toBeOnTheScreen();
 });
 
 it.each([
