@@ -11,7 +11,7 @@ import { combineQueries, usePersonalQuery, useUserId } from "./queries";
 import { selectListRecord } from "./selectListRecord";
 import { useClock } from "./useClock";
 
-export const POLLS_QUERY = { queryKey: createPublicKey("polls"), queryFn: listPolls };
+const POLLS_QUERY = { queryKey: createPublicKey("polls"), queryFn: listPolls };
 
 const UNAVAILABLE_POLL_CODES = ["poll_closed", "not_found"];
 
