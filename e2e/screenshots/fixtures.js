@@ -7,6 +7,15 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 
+// The app bar's colour in the opposite theme, which is absent once the app has re-rendered.
+const OUTDATED_APP_BAR_COLORS = { light: "rgb(22, 49, 77)", dark: "rgb(37, 85, 134)" };
+
+const applyColorScheme = async (page, colorScheme) => {
+  await page.emulateMedia({ colorScheme });
+  const selector = `[style*="background-color: ${OUTDATED_APP_BAR_COLORS[colorScheme]}"]`;
+  await page.locator(selector).first().waitFor({ state: "detached" });
+};
+
 const waitForFrames = (page) =>
   page.evaluate(async () => {
     for (let frameIndex = 0; frameIndex < 6; frameIndex += 1)
@@ -26,7 +35,7 @@ export const test = baseTest.extend({
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
         for (const colorScheme of ["dark", "light"]) {
-          await page.emulateMedia({ colorScheme });
+          await applyColorScheme(page, colorScheme);
           await waitForFrames(page);
           await page.screenshot({
             path: `screenshots/${name}.${colorScheme}.${viewport.width}.png`,

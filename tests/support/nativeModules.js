@@ -3,6 +3,11 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("@react-native-community/netinfo", () => require("./fakeNetInfo"));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 // The Jest preset reports version 1000, for which the drawer uses the deprecated InteractionManager.
 const { Platform, ReactNativeVersion } = require("react-native");
