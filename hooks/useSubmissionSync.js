@@ -5,11 +5,13 @@ import { cancelSubmissionRetries, flushSubmissionQueue } from "@/stores/submissi
 
 import { useUserId } from "./queries";
 import { useCourseList } from "./useCourses";
+import { useRejectionToast } from "./useRejectionToast";
 
 /** Flushes the queue at launch, sign-in and resume, and caches the courses for offline use. */
 export const useSubmissionSync = () => {
   const userId = useUserId();
   useCourseList();
+  useRejectionToast();
 
   useEffect(() => {
     flushSubmissionQueue();

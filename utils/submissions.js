@@ -29,6 +29,8 @@ export const formatCourseName = ({ code, title }) => `${code} ${title}`;
 
 export const isPending = ({ submissionStatus }) => submissionStatus === "pending";
 
+export const isDuplicate = ({ rejectionCode }) => DUPLICATE_CODES.includes(rejectionCode);
+
 /** A guest's submission is available to every session, and an account's only to its own. */
 export const isAvailableTo = (submission, userId) => [null, userId].includes(submission.userId);
 
@@ -57,7 +59,7 @@ export const getBackoffDelayMs = (attemptCount) => {
  * @returns {"accepted" | "duplicate" | "rejected" | "unauthorized" | "unconfirmed" | "pending"}
  */
 export const getDisplayStatus = (submission, userId, { now }) => {
-  if (DUPLICATE_CODES.includes(submission.rejectionCode)) return "duplicate";
+  if (isDuplicate(submission)) return "duplicate";
   if (!isPending(submission)) return submission.submissionStatus;
   if (!isAvailableTo(submission, userId)) return "unauthorized";
   return now > getExpiryTime(submission) ? "unconfirmed" : "pending";

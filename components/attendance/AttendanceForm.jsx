@@ -48,6 +48,9 @@ const AttendanceForm = ({ courses }) => {
         <AppText style={styles.date}>Today, {formatFullDate(clock.now, clock)}</AppText>
       </FieldFrame>
       <Button label="Mark attendance" isLoading={mutation.isPending} onPress={handleMarkPress} />
+      <AppText variant="caption" color="textMuted" isCentered>
+        No signal? We'll save it and send it later.
+      </AppText>
     </>
   );
 };

@@ -36,9 +36,7 @@ const ClassAttendance = () => {
             {entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
               <HistoryRow key={entry.id} entry={entry} showsDay />
             ))}
-            {entries.length === 0 && (
-              <ListRow subtitle="Attendance you mark appears here. It works without signal, too." />
-            )}
+            {entries.length === 0 && <ListRow subtitle="Attendance you mark will appear here." />}
           </RowGroup>
         </>
       )}

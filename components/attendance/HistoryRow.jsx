@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -16,7 +15,7 @@ import { getErrorMessage } from "@/utils/errorMessages";
 import { getDisplayStatus } from "@/utils/submissions";
 import { joinDetails } from "@/utils/text";
 
-import { getResultPath } from "./links";
+import { reopenResult } from "./links";
 
 const KIND_LABELS = { attendance: "Class", check_in: "Event" };
 
@@ -33,7 +32,6 @@ const BADGES = {
 const HistoryRow = ({ entry, showsDay }) => {
   const clock = useClock();
   const status = getDisplayStatus(entry, useUserId(), clock);
-  const handleEntryPress = () => router.navigate(`${getResultPath(entry.id)}?source=history`);
   return (
     <ListRow
       title={entry.title ?? "Event check-in"}
@@ -42,7 +40,7 @@ const HistoryRow = ({ entry, showsDay }) => {
         entry.addedByStaff ? "Added by staff" : formatClockTime(entry.recordedAt, clock),
       )}
       badge={<Badge {...BADGES[status]} />}
-      onPress={status === "accepted" ? undefined : handleEntryPress}
+      onPress={status === "accepted" ? undefined : () => reopenResult(entry.id)}
       accessible
     >
       {entry.rejectionCode ? (

@@ -34,34 +34,31 @@ const getTimeLabel = ({ kind, submissionStatus }) =>
     rejected: "Tried",
   })[submissionStatus];
 
-/** A submission's live status. Unless isFromHistory, the previous screen is its form or scanner. */
-const SubmissionResult = ({ submission, isFromHistory }) => {
+/** A submission's live status. Unless isReopened, the previous screen is its form or scanner. */
+const SubmissionResult = ({ submission, isReopened }) => {
   const clock = useClock();
   const { nextStep, ...result } = describeResult(submission, useUserId(), clock);
-  const nextStepButton = nextStep === "retry" && isFromHistory ? null : NEXT_STEP_BUTTONS[nextStep];
+  const nextStepButton = nextStep === "retry" && isReopened ? null : NEXT_STEP_BUTTONS[nextStep];
   const isCheckIn = submission.kind === "check_in";
 
   useAccessibilityAnnouncement(`${result.title}. ${result.message}`);
   useEffect(() => {
-    if (!isFromHistory) playResultHaptic(result.tone);
-  }, [result.tone, isFromHistory]);
+    if (!isReopened) playResultHaptic(result.tone);
+  }, [result.tone, isReopened]);
 
   // Going back to the scanner could read the same code again.
-  const handleDonePress = () => (isCheckIn && !isFromHistory ? router.dismissTo("/") : goBack());
+  const handleDonePress = () => (isCheckIn && !isReopened ? router.dismissTo("/") : goBack());
 
   return (
     <Screen
       title={isCheckIn ? "Check in" : "Attendance"}
       leading="close"
       footer={
-        <>
-          {nextStepButton && <Button {...nextStepButton} />}
-          <Button
-            label="Done"
-            variant={nextStepButton ? "secondary" : "primary"}
-            onPress={handleDonePress}
-          />
-        </>
+        nextStepButton ? (
+          <Button {...nextStepButton} />
+        ) : (
+          <Button label="Done" onPress={handleDonePress} />
+        )
       }
     >
       <ScrollBody>

@@ -7,11 +7,14 @@ import { getCheckInStatus } from "@/utils/calendarItems";
 import { formatDayAndTime } from "@/utils/dates";
 import { isPending } from "@/utils/submissions";
 
+const WINDOW_ERROR_CODES = ["check_in_not_open", "check_in_closed"];
+
 /** Gives the opening or closing time that a check-in missed, also before the server has answered. */
 const CheckInWindowNotice = ({ submission }) => {
   const clock = useClock();
   const event = useEvent(submission.eventId).data;
-  if (!event || submission.submissionStatus === "accepted") return null;
+  const isRelevant = isPending(submission) || WINDOW_ERROR_CODES.includes(submission.rejectionCode);
+  if (!event || !isRelevant) return null;
   const checkInStatus = getCheckInStatus(event, { now: Date.parse(submission.recordedAt) });
   if (checkInStatus === "open") return null;
 

@@ -44,7 +44,7 @@ const ManualCheckInForm = ({ events, initialEventId }) => {
 
   return (
     <>
-      <AppText color="textMuted">You'll find the code with the QR code at the venue.</AppText>
+      <AppText color="textMuted">It's shown next to the QR code at the venue.</AppText>
       <SelectField
         label="Event"
         placeholder="Choose an event"

@@ -113,6 +113,34 @@ test("class attendance", async ({ page, context, openApp, captureState }) => {
   await captureState("attendance-history", "Welcome back briefing");
 });
 
+test("undelivered attendance", async ({ page, server, openApp, captureState }) => {
+  const student = await openApp("/attendance", { email: STUDENT_EMAIL });
+  await page.route(`${server.url}/attendance`, (route) => route.abort());
+  await page.clock.setFixedTime(getOffsetTime({ hours: -25 }));
+  await markAttendance(page, 1);
+  await expect(page.getByText("Waiting to send")).toBeVisible();
+  await page.clock.setFixedTime(getOffsetTime({}));
+  await page.reload();
+  await captureState("attendance-unconfirmed", /over 24 hours/);
+  await page.unrouteAll();
+  await page.reload();
+  await captureState("attendance-expired", "Not sent in time");
+  await openApp("/attendance");
+  await expect(page.getByText("Recorded", { exact: true }).first()).toBeVisible();
+  await student.post("/auth/sign-out");
+  await markAttendance(page, 1);
+  await captureState("attendance-unauthorized", "Sign in to send this");
+  await pressButton(page, "Close");
+  await page.route(`${server.url}/attendance`, (route) => route.abort());
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("QuotaExceededError");
+    };
+  });
+  await markAttendance(page, 1);
+  await captureState("attendance-not-saved", /won't be sent later/);
+});
+
 test("class attendance without courses", async ({ server, openApp, captureState }) => {
   await server.resetDatabase("empty");
   await openApp("/attendance");

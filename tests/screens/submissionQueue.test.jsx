@@ -148,6 +148,32 @@ describe("delivery", () => {
   });
 });
 
+describe("rejection toast", () => {
+  const rejectOnReconnect = () => {
+    api.state.courses = [];
+    return setOnline(true);
+  };
+
+  it("leads from another screen to the reason", async () => {
+    await markAttendanceOffline();
+    await restartApp("/news");
+    await rejectOnReconnect();
+
+    await pressButton("See why");
+
+    expect(getHeading("That course is no longer listed")).toBeOnTheScreen();
+  });
+
+  it("is not shown over the submission's own result", async () => {
+    await markAttendanceOffline();
+    await advanceTime(RESULT_TIMEOUT_MS);
+
+    await rejectOnReconnect();
+
+    expect(screen.queryByRole("button", { name: "See why" })).not.toBeOnTheScreen();
+  });
+});
+
 describe("after 24 hours", () => {
   const resumeNextDay = async () => {
     await setForeground(false);

@@ -7,10 +7,10 @@ import ScrollBody from "@/components/ui/ScrollBody";
 import { useSubmissionList } from "@/hooks/useSubmissions";
 
 const ResultScreen = () => {
-  const { id, source } = useLocalSearchParams();
+  const { id, reopened } = useLocalSearchParams();
   const submission = useSubmissionList().find((candidate) => candidate.id === id);
   if (submission)
-    return <SubmissionResult submission={submission} isFromHistory={source === "history"} />;
+    return <SubmissionResult submission={submission} isReopened={Boolean(reopened)} />;
   return (
     <Screen title="Attendance">
       <ScrollBody>
