@@ -40,7 +40,7 @@ const TaskForm = ({ task, isNew = false }) => {
   const createChangeHandler = (fieldName) => (value) =>
     setChanges((previousChanges) => ({ ...previousChanges, [fieldName]: value }));
 
-  const handleSavePress = async () => {
+  const handleTaskSavePress = async () => {
     setShowsErrors(true);
     if (Object.values(errors).some(Boolean)) return;
     const message = isNew ? "Task added" : "Task saved";
@@ -48,7 +48,7 @@ const TaskForm = ({ task, isNew = false }) => {
     setIsSaved(!hasChanges || (await saveTask(normalizeTask(draft), message)));
   };
 
-  const handleDeletePress = async () => setIsSaved(await deleteTask(task));
+  const handleTaskDeletePress = async () => setIsSaved(await deleteTask(task));
 
   return (
     <Screen
@@ -59,11 +59,11 @@ const TaskForm = ({ task, isNew = false }) => {
             variant="onAppBar"
             icon={Trash}
             label="Delete task"
-            onPress={handleDeletePress}
+            onPress={handleTaskDeletePress}
           />
         ) : null
       }
-      footer={isSignedIn && <Button label="Save task" icon={Check} onPress={handleSavePress} />}
+      footer={isSignedIn && <Button label="Save task" icon={Check} onPress={handleTaskSavePress} />}
     >
       <SignInGate subject="tasks">
         <ScrollBody>

@@ -41,7 +41,7 @@ const PreviewDueDatePicker = ({ value, onChange }) => {
     setIsSheetOpen(true);
   };
 
-  const handleInputChange = ({ target }) => {
+  const handleDueAtInputChange = ({ target }) => {
     if (target.validity.valid) onChange(parseInputValue(target.value, clock));
   };
 
@@ -57,7 +57,7 @@ const PreviewDueDatePicker = ({ value, onChange }) => {
             min="2000-01-01T00:00"
             max="2099-12-31T23:59"
             defaultValue={value && formatInputValue(value, clock)}
-            onChange={handleInputChange}
+            onChange={handleDueAtInputChange}
             style={{ ...INPUT_STYLE, colorScheme }}
           />
         </FieldFrame>
