@@ -1,7 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 
 import { listModules } from "@/services/api/modules";
 import { createPublicKey } from "@/services/queryClient";
+
+import { selectListRecord } from "./selectListRecord";
 
 const MODULES_QUERY = { queryKey: createPublicKey("modules"), queryFn: listModules };
 
@@ -11,10 +14,18 @@ export const useModules = () => useQuery(MODULES_QUERY);
 export const useCachedModule = (id) =>
   useQuery({ ...MODULES_QUERY, enabled: false }).data?.find((module) => module.id === id);
 
-/** The query of one module. It fails with not_found once a fresh list lacks the module. */
-export const useModule = (id) => {
-  const query = useQuery({ ...MODULES_QUERY, refetchOnMount: "always" });
-  const module = useCachedModule(id);
-  const isRemoved = !module && query.isSuccess && !query.isFetching;
-  return { ...query, data: module, error: isRemoved ? { code: "not_found" } : query.error };
+export const useModule = (id) =>
+  selectListRecord(useQuery({ ...MODULES_QUERY, refetchOnMount: "always" }), id);
+
+/** Adds moduleCode and moduleTitle to items that have a moduleId, so that a search matches them. */
+export const useModuleFields = (items) => {
+  const modules = useModules().data;
+  return useMemo(
+    () =>
+      items?.map((item) => {
+        const module = modules?.find(({ id }) => id === item.moduleId);
+        return module ? { ...item, moduleCode: module.code, moduleTitle: module.title } : item;
+      }),
+    [items, modules],
+  );
 };

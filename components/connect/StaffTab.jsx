@@ -9,11 +9,10 @@ import SearchField from "@/components/ui/SearchField";
 import StateView from "@/components/ui/StateView";
 import { useStaffContacts } from "@/hooks/useDirectory";
 import { useSearchResults } from "@/hooks/useSearchResults";
+import { SEARCH_FIELDS } from "@/utils/search";
 
 import EmptyDirectoryState from "./EmptyDirectoryState";
 import StaffRow from "./StaffRow";
-
-const SEARCH_FIELDS = ["name", "role", "officeHours"];
 
 const renderContact = (contact) => (
   <RowGroup>
@@ -24,7 +23,7 @@ const renderContact = (contact) => (
 const StaffTab = () => {
   const query = useStaffContacts();
   const [searchText, setSearchText] = useState("");
-  const contacts = useSearchResults(query.data, SEARCH_FIELDS, searchText);
+  const contacts = useSearchResults(query.data, SEARCH_FIELDS.staff, searchText);
 
   const emptyState = searchText.trim() ? (
     <StateView icon={SearchX} title="No one found" message="Try another name, role or subject.">

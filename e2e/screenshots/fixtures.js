@@ -34,6 +34,7 @@ export const test = baseTest.extend({
     provide(async (name, viewports = VIEWPORTS) => {
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
+        await waitForFrames(page);
         for (const colorScheme of ["dark", "light"]) {
           await applyColorScheme(page, colorScheme);
           await waitForFrames(page);
