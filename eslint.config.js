@@ -45,6 +45,7 @@ module.exports = defineConfig([
   {
     settings: {
       "import/resolver": { typescript: { project: "jsconfig.json" } },
+      "import/internal-regex": "^@/",
       "import/ignore": ["node_modules"],
     },
     rules: {

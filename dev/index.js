@@ -1,5 +1,10 @@
 import "@expo/metro-runtime";
 
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+
 import AppRoot from "@/AppRoot";
 import DueDatePicker from "@/components/tasks/DueDatePicker";
 import { pickAttachments } from "@/services/attachmentPicker";
@@ -8,10 +13,6 @@ import { createPushService } from "@/services/push";
 import { createSocketService } from "@/services/socket";
 import { runBackgroundRefresh } from "@/stores/backgroundRefresh";
 import { showToast } from "@/stores/toast";
-import { registerRootComponent } from "expo";
-import Constants from "expo-constants";
-import { openSettings } from "expo-linking";
-import { Platform } from "react-native";
 
 import { createFakeNotifications } from "./fakeNotifications";
 import { createFakePush } from "./fakePush";

@@ -1,6 +1,7 @@
-import openApiDocument from "@/server/openapi.json";
 import Ajv from "ajv/dist/2020";
 import addFormats from "ajv-formats";
+
+import openApiDocument from "@/server/openapi.json";
 
 const ajv = addFormats(new Ajv({ strict: false, validateSchema: false }));
 ajv.addSchema({ components: openApiDocument.components }, "api");
