@@ -1,6 +1,6 @@
-import { focusManager, useMutation } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 
 import {
   closeTicket,
@@ -14,6 +14,7 @@ import { createPersonalKey, queryClient } from "@/services/queryClient";
 import { discardDraft, NEW_TICKET_KEY, submitDraft, useTicketDraft } from "@/stores/ticketDrafts";
 
 import { usePersonalQuery, useUserId } from "./queries";
+import { useIsForeground } from "./useIsForeground";
 
 const TICKETS_KEY = ["tickets"];
 const LIST_KEY = [...TICKETS_KEY, "list"];
@@ -94,7 +95,7 @@ export const useTicketClosure = (id) => {
 export const useReadReceipt = ({ data: ticket, isFetching, error }) => {
   const userId = useUserId();
   const isScreenFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const { mutate } = useMutation({
     mutationFn: markTicketRead,
     onSuccess: () => invalidateKey(userId, LIST_KEY),

@@ -43,5 +43,5 @@ export const clearPhoneData = async () => {
       store.setState(store.getInitialState(), true),
     ),
   );
-  if (writeResults.includes(false)) throw new Error("A store's stored state was not overwritten");
+  if (writeResults.includes(false)) throw new Error("AsyncStorage refused to reset a store");
 };

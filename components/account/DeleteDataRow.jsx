@@ -11,9 +11,9 @@ import { showToast } from "@/stores/toast";
 import { getErrorMessage } from "@/utils/errorMessages";
 
 const STUDENT_MESSAGE =
-  "This permanently removes your personal tasks, tickets, reminders, notification choices and anything unsent. Your feedback becomes anonymous, and you're signed out everywhere.\n\nYour college account, grades, assigned tasks, attendance, check-ins and votes stay.";
+  "This erases your personal tasks, tickets, reminders, notification choices and anything unsent, makes your feedback anonymous and signs you out everywhere.\n\nYour college account, grades, assigned tasks, attendance, check-ins and votes stay.";
 const GUEST_MESSAGE =
-  "This permanently removes this phone's notification choices, reminders, history and anything unsent.\n\nAttendance, check-ins, votes and feedback you've sent stay. To delete an account's data too, sign in first.";
+  "This erases this phone's notification choices, reminders, history and anything unsent.\n\nAttendance, check-ins, votes and feedback you've sent stay. To delete an account's data too, sign in first.";
 
 const DeleteDataRow = () => {
   const isSignedIn = useUserId() !== null;

@@ -16,8 +16,8 @@ import DraftAttachmentRow from "./DraftAttachmentRow";
 import SendFailureBanner from "./SendFailureBanner";
 
 // Limits as fractions of the window height, so that the composer fits above the keyboard.
-const MAX_ATTACHMENTS_HEIGHT = 0.21;
-const MAX_INPUT_HEIGHT = 0.14;
+const ATTACHMENTS_HEIGHT_RATIO = 0.21;
+const INPUT_HEIGHT_RATIO = 0.14;
 
 const ReplyComposer = ({ ticket }) => {
   const { height } = useWindowDimensions();
@@ -33,12 +33,13 @@ const ReplyComposer = ({ ticket }) => {
   };
 
   // While the draft is being sent, the thread shows it instead.
+  const inputText = isSending ? "" : body;
   return (
     <>
       {!isSending && attachments.length > 0 && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: height * MAX_ATTACHMENTS_HEIGHT }}
+          style={{ maxHeight: height * ATTACHMENTS_HEIGHT_RATIO }}
           contentContainerStyle={styles.attachments}
         >
           {attachments.map((attachment) => (
@@ -61,10 +62,11 @@ const ReplyComposer = ({ ticket }) => {
             multiline
             aria-label="Reply"
             placeholder="Write a reply"
-            value={isSending ? "" : body}
+            value={inputText}
+            rows={inputText ? undefined : 1}
             readOnly={isSending}
             onChangeText={(text) => editDraft(ticket.id, { body: text })}
-            style={[styles.input, { maxHeight: height * MAX_INPUT_HEIGHT }]}
+            style={[styles.input, { maxHeight: height * INPUT_HEIGHT_RATIO }]}
           />
         </View>
         <IconButton
@@ -89,7 +91,7 @@ const styles = StyleSheet.create({
   inputRow: { flexDirection: "row", alignItems: "flex-end" },
   attachButton: { height: 50, marginLeft: -10 },
   field: { flex: 1 },
-  input: { minHeight: 46 },
+  input: { minHeight: 46, paddingTop: 14, paddingBottom: 14 },
   sendButton: { width: 50, height: 50, marginLeft: SPACING.sm, borderRadius: RADII.card },
   busyButton: { opacity: 0.5 },
 });

@@ -59,7 +59,7 @@ const TicketThread = ({ query }) => {
 export default TicketThread;
 
 const styles = StyleSheet.create({
-  banners: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  banners: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   content: { flexGrow: 1, justifyContent: "flex-end", padding: SPACING.lg },
   closedNotice: { paddingTop: SPACING.lg },
 });
