@@ -29,7 +29,7 @@ const DeleteDataRow = () => {
     setIsDialogOpen(true);
   };
 
-  const handleDeletePress = () =>
+  const handleDeletionConfirm = () =>
     deletion.mutate(
       { isSignedIn },
       {
@@ -68,7 +68,7 @@ const DeleteDataRow = () => {
         confirmLabel={isSessionExpired ? "Sign in" : "Delete my data"}
         cancelLabel="Keep my data"
         isConfirming={deletion.isPending}
-        onConfirm={isSessionExpired ? handleSignInPress : handleDeletePress}
+        onConfirm={isSessionExpired ? handleSignInPress : handleDeletionConfirm}
         onCancel={handleDialogCancel}
       />
     </>
