@@ -103,7 +103,7 @@ test("class attendance", async ({ page, context, openApp, captureState }) => {
   await page.clock.setFixedTime(getOffsetTime({ minutes: 10 }));
   await markAttendance(page, 5);
   await captureState("attendance-wrong-clock", /date and time to automatic/);
-  await pressButton(page, "Done");
+  await pressButton(page, "Try again");
   await context.setOffline(true);
   await markAttendance(page, 5);
   await captureState("attendance-pending", "Waiting to send");
