@@ -1,8 +1,11 @@
 """The options of select fields, as {value: label}."""
 
-from sqlalchemy import select
+from uuid import UUID
+
+from sqlalchemy import func, select
 
 from homerow.console.formats import format_day
+from homerow.core.clock import get_current_time
 from homerow.courses.models import Course
 from homerow.events.models import Event
 from homerow.extensions import db
@@ -10,6 +13,7 @@ from homerow.modules.operations import list_modules
 
 Choices = dict[str, str]
 
+MAX_EVENT_CHOICE_COUNT = 50
 NO_CHOICE = {"": "Choose…"}
 YEAR_CHOICES = {"1": "Year 1", "2": "Year 2"}
 
@@ -24,8 +28,17 @@ def list_course_choices() -> Choices:
     return {str(course.id): f"{course.code} {course.title}" for course in courses}
 
 
-def list_event_choices() -> Choices:
-    events = db.session.execute(
-        select(Event.id, Event.title, Event.start_at).order_by(Event.start_at.desc())
+def list_event_choices(selected_id: str | None) -> Choices:
+    """Return the selected event and those nearest to the current time, latest first."""
+    try:
+        is_selected = Event.id == UUID(selected_id or "")
+    except ValueError:
+        is_selected = Event.id.is_(None)
+    offset_seconds = func.abs(func.extract("epoch", Event.start_at - get_current_time()))
+    rows = db.session.execute(
+        select(Event.id, Event.title, Event.start_at)
+        .order_by(is_selected.desc(), offset_seconds)
+        .limit(MAX_EVENT_CHOICE_COUNT)
     )
+    events = sorted(rows, key=lambda event: event.start_at, reverse=True)
     return {str(event.id): f"{event.title}, {format_day(event.start_at)}" for event in events}

@@ -5,6 +5,7 @@ import pytest
 from markupsafe import escape
 
 from homerow.college_records.models import ImportOutcome, ImportRun
+from homerow.console.choices import MAX_EVENT_CHOICE_COUNT
 from homerow.core.pagination import PAGE_SIZE
 from homerow.directory.models import Club, Faq, StaffContact
 from homerow.extensions import db
@@ -159,6 +160,13 @@ def test_check_in_export_has_only_its_event(console):
     _, row = console.get(f"check-ins/{check_in.event_id}/check-ins.csv").text.splitlines()
 
     assert check_in.student_id in row
+
+
+def test_check_ins_can_be_filtered_by_an_event_outside_the_default_choices(console):
+    check_in = CheckInFactory(event__start_at=get_offset_time(days=-400))
+    EventFactory.create_batch(MAX_EVENT_CHOICE_COUNT)
+
+    assert check_in.student_id in console.get(f"check-ins/?event_id={check_in.event_id}").text
 
 
 def test_search_treats_a_wildcard_as_text(console):

@@ -100,14 +100,17 @@ class CheckInView(SubmissionView):
     create_label = "Add check-in"
     form_args = {
         "student_id": {"label": "Student ID"},
-        "event_id": {"label": "Event", "choices": lambda: NO_CHOICE | list_event_choices()},
+        "event_id": {
+            "label": "Event",
+            "choices": lambda form, field: NO_CHOICE | list_event_choices(field.data),
+        },
     }
     filter_form_class = create_form_class(
         CheckInFilterSchema,
         {
             "event_id": {
                 "label": "Event",
-                "choices": lambda: {"": "All events"} | list_event_choices(),
+                "choices": lambda form, field: {"": "All events"} | list_event_choices(field.data),
             },
             **SUBMISSION_FILTER_ARGS,
         },

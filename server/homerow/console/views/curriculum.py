@@ -47,7 +47,7 @@ class LearningResourceView(ResourceView):
     TYPE_LABELS = {
         ResourceType.LINK.value: "Link",
         ResourceType.PAST_PAPER.value: "Past paper",
-        ResourceType.MATERIAL.value: "Study material",
+        ResourceType.MATERIAL.value: "Material",
     }
 
     resource = RESOURCES

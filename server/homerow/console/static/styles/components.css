@@ -23,6 +23,9 @@
 .row-text {
   flex: 1 1 11rem;
 }
+.row-detail {
+  display: inline-block;
+}
 .row-title {
   font-weight: 700;
 }
@@ -40,7 +43,7 @@ a.row-title:hover {
   flex-wrap: wrap;
   align-items: center;
   justify-content: end;
-  gap: 0 12px;
+  gap: 0 16px;
   margin-left: auto;
 }
 .tile {

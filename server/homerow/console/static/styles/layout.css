@@ -109,6 +109,7 @@
   border: 0;
   border-radius: 20px;
   color: var(--text);
+  background: var(--background);
   box-shadow: 0 8px 0 var(--accent);
 }
 .standalone .state {

@@ -106,7 +106,9 @@
     color-scheme: light;
   }
   .venue {
-    min-height: 260mm;
+    grid-template-rows: auto minmax(0, 1fr);
+    height: 260mm;
+    min-height: 0;
     padding: 0;
     color: var(--text);
     background: none;
@@ -121,7 +123,12 @@
   .print-only {
     display: block;
   }
+  /* The QR code shrinks to the height that the text leaves on the page. */
+  .venue main {
+    grid-template-rows: auto minmax(0, 24em);
+  }
   .qr-code {
+    height: 100%;
     box-shadow: none;
   }
 }

@@ -4,7 +4,7 @@
   {% set student_name = record.student.display_name if record.student else record.student_id %}
   {% call ui.row(ui.tile("user-check", "success" if record.verified else "primary" if record.added_by_staff else "warning"), student_name, [
     record.student_id if record.student else "Not on the student list",
-    session_title | truncate(100),
+    session_title,
     record.recorded_at | day if record.added_by_staff else record.recorded_at | day_and_time,
     record.received_late and "received " ~ record.received_at | day_and_time,
   ]) %}

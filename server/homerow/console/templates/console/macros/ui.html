@@ -50,7 +50,9 @@
       {% else %}
         <span class="row-title">{{ title }}</span>
       {% endif %}
-      <p class="muted">{{ details | select | join(" · ") | truncate(240) }}</p>
+      <p class="muted">
+        {% for detail in details | select %}<span class="row-detail">{{ detail | truncate(110) }}{{ " ·" if not loop.last }}</span> {% endfor %}
+      </p>
     </div>
     <div class="row-end">{{ caller() if caller }}</div>
   </li>
