@@ -91,6 +91,7 @@ test("venue display", async ({ page, server, staff, capture }) => {
   await page.pdf({ path: "screenshots/console-venue.pdf", preferCSSPageSize: true });
   await openConsolePath(page, `events/${longEvent.id}/display`);
   await capture("venue-long");
+  await page.pdf({ path: "screenshots/console-venue-long.pdf", preferCSSPageSize: true });
 });
 
 test.describe("on an empty database", () => {

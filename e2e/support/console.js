@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { readSignInCode, STAFF_EMAIL } from "./api";
+import { getOffsetTime, readSignInCode, STAFF_EMAIL } from "./api";
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -45,3 +45,26 @@ export const previewImport = async (page, kindLabel, lines) => {
   await pressButton(page, "Preview");
   await expect(page.getByRole("heading", { name: `${kindLabel} preview` })).toBeVisible();
 };
+
+export const importLines = async (page, kindLabel, lines) => {
+  await previewImport(page, kindLabel, lines);
+  await pressButton(page, "Confirm import");
+  await expect(page.getByText("The file was imported.")).toBeVisible();
+};
+
+export const saveForm = async (page, valuesByLabel) => {
+  await fillForm(page, valuesByLabel);
+  await page.locator("button[form=record-form]").click();
+  await expect(page.getByText("Saved.", { exact: true })).toBeVisible();
+};
+
+export const addRecord = async (page, section, valuesByLabel) => {
+  await openConsolePath(page, `${section}/new`);
+  await saveForm(page, valuesByLabel);
+};
+
+/** Returns the value of a datetime-local input for the current college time plus offset. */
+export const getInputTime = (offset) =>
+  new Date(getOffsetTime(offset))
+    .toLocaleString("sv-SE", { timeZone: "Europe/London", dateStyle: "short", timeStyle: "short" })
+    .replace(" ", "T");
