@@ -28,5 +28,6 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
     { name: "screenshots", testDir: "e2e/screenshots" },
+    { name: "benchmark", testDir: "benchmarks", timeout: 600_000, workers: 1 },
   ],
 });
