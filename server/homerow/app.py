@@ -15,6 +15,7 @@ from homerow.console.registration import register_console
 from homerow.core.mail import Mailer, send_smtp_message
 from homerow.core.openapi import create_api
 from homerow.core.rate_limits import register_rate_limits
+from homerow.core.request_input import register_request_input
 from homerow.core.responses import set_default_headers
 from homerow.core.sessions import ConsoleSessionInterface
 from homerow.core.sockets import register_sockets
@@ -54,6 +55,7 @@ def create_app(settings: Settings, mailer: Mailer = send_smtp_message) -> Flask:
     login_manager.init_app(app, add_context_processor=False)
     login_manager.request_loader(load_user_from_request)
     register_sockets(app)
+    register_request_input(app)
     register_rate_limits(app)
     register_features(app, create_api(app))
     register_console(app)

@@ -35,8 +35,6 @@ def allow_file_body(view: View) -> View:
     @wraps(view)
     def call_view(*args: Any, **kwargs: Any) -> Any:
         request.max_content_length = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
-        # End the token lookup's transaction, so that a slow upload holds no database connection.
-        db.session.commit()
         try:
             return view(*args, **kwargs)
         except RequestEntityTooLarge as error:

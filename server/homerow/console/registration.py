@@ -17,7 +17,6 @@ from homerow.console.views.overview import OverviewView
 from homerow.console.views.tickets import TicketView
 from homerow.core.clock import get_current_time
 from homerow.core.sessions import CONSOLE_PATH, is_console_request
-from homerow.extensions import db
 
 CONTENT_SECURITY_POLICY = (
     "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'; "
@@ -43,9 +42,8 @@ def guard_request() -> ResponseReturnValue | None:
             return redirect(url_for("sign_in.request_code", next=request.full_path.rstrip("?")))
         get_staff_user()
     if request.endpoint == "console_imports.upload_file":
-        # The CSRF check parses the body, so the limit is raised and the connection released first.
+        # The CSRF check parses the body, so the limit is raised first.
         raise_upload_limit()
-        db.session.commit()
     csrf.protect()
     return None
 
