@@ -21,8 +21,9 @@ def get_request_token(request: Request) -> str:
     """Return the session's token under /console and the bearer token elsewhere, or ""."""
     if is_console_request(request):
         return session.get("token", "")
-    authorization = request.authorization
-    return (authorization.token or "") if authorization and authorization.type == "bearer" else ""
+    # request.authorization raises ValueError for Basic credentials that are not ASCII.
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    return token.strip() if scheme.lower() == "bearer" else ""
 
 
 def load_user_from_request(request: Request) -> User | None:

@@ -1,9 +1,23 @@
 """Handling of a request's raw input, before any schema reads it."""
 
-from flask import Flask, request
+from typing import Any
+
+from flask import Flask, Request, request
+from flask_smorest import Blueprint
+from marshmallow import Schema
 
 from homerow.accounts.access import find_request_user
+from homerow.errors import ApiError
 from homerow.extensions import db
+
+
+@Blueprint.ARGUMENTS_PARSER.location_loader("json")
+def load_json_body(request: Request, schema: Schema) -> Any:
+    try:
+        return Blueprint.ARGUMENTS_PARSER.load_json(request, schema)
+    except (RecursionError, ValueError) as error:
+        message = "The JSON body exceeds the parser's nesting depth or integer length"
+        raise ApiError(422, "request_malformed", message) from error
 
 
 def prepare_request_body() -> None:
