@@ -79,8 +79,7 @@ def find_latest_run(*conditions: ColumnElement[bool]) -> ImportRun | None:
 
 def find_export_run(kind: ImportKind, export: ExportFile) -> ImportRun | None:
     """Return the run that has already read this version of the file."""
-    run = find_latest_run(ImportRun.kind == kind, ImportRun.file_modified_at.is_not(None))
-    return run if run and run.file_modified_at == export.modified_at else None
+    return find_latest_run(ImportRun.kind == kind, ImportRun.file_modified_at == export.modified_at)
 
 
 def is_unresolved_failure(run: ImportRun) -> bool:

@@ -198,3 +198,17 @@ def test_interrupted_sync_is_retried(write_export, monkeypatch):
     sync_export_directory()
 
     assert list_runs() == [("grades", "unfinished"), ("grades", "applied")]
+
+
+def test_older_export_is_not_read_again_when_the_newer_is_removed(
+    write_export, tmp_path, get_grades
+):
+    write_export("grades.csv", create_grades_csv(5, score=40), age_seconds=90_000)
+    sync_export_directory()
+    write_export("grades.xlsx", create_grades_csv(5, score=70))
+    sync_export_directory()
+    (tmp_path / "grades.xlsx").unlink()
+
+    sync_export_directory()
+
+    assert get_item_values(get_grades(), "score") == [70] * 5
