@@ -16,6 +16,7 @@ from homerow.college_records.staging import count_differences, replace_rows, sta
 from homerow.core.pagination import Page, select_page
 from homerow.core.records import save_record
 from homerow.core.schemas import MAX_TITLE_LENGTH, UNSTORABLE_CHARACTER
+from homerow.errors import ApiError
 from homerow.extensions import db
 from homerow.grades.models import Grade, ModuleProgress
 from homerow.grades.operations import set_grade_sync_time
@@ -55,7 +56,10 @@ def import_file(
     db.session.add(run)
     db.session.commit()
 
-    csv_content, report = run_parser_process(request)
+    try:
+        csv_content, report = run_parser_process(request)
+    except InterruptedError as error:
+        raise ApiError(503, "import_interrupted", "A shutdown interrupted the import") from error
     if file_modified_at and get_modification_time(path) != file_modified_at:
         report.faults.add_finding("The file was rewritten while it was being read.")
     db.session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))

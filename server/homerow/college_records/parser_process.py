@@ -7,6 +7,7 @@ The parser imports neither Flask nor SQLAlchemy, which would dominate the child'
 import csv
 import logging
 import pickle
+import signal
 import subprocess
 import sys
 from collections.abc import Sequence
@@ -17,6 +18,8 @@ from typing import NamedTuple
 from homerow.college_records.parser import ParseReport, ParseRequest, parse_export
 
 PARSER_TIMEOUT_SECONDS = 300
+# A service manager or a terminal sends these signals to every process of the service.
+SHUTDOWN_RETURN_CODES = {-signal.SIGTERM, -signal.SIGINT}
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 logger = logging.getLogger(__name__)
@@ -34,6 +37,8 @@ def run_parser_process(request: ParseRequest) -> tuple[bytes, ParseReport]:
             check=True,
         )
     except (subprocess.CalledProcessError, subprocess.TimeoutExpired) as error:
+        if getattr(error, "returncode", None) in SHUTDOWN_RETURN_CODES:
+            raise InterruptedError(f"A signal stopped the parser of {request.path}") from error
         logger.error("Parser process failed for path=%s: %s", request.path, error)
         report = ParseReport()
         report.faults.add_finding(

@@ -1,4 +1,6 @@
 import os
+import signal
+from subprocess import CalledProcessError
 from unittest.mock import Mock
 
 import pytest
@@ -188,11 +190,15 @@ def test_progress_resumes_after_staff_upload_the_grades(write_export, upload_exp
     assert list_runs()[-1] == ("progress", "applied")
 
 
-def test_interrupted_sync_is_retried(write_export, monkeypatch):
+@pytest.mark.parametrize(
+    "parser_error",
+    [SystemExit, CalledProcessError(-signal.SIGTERM, ""), CalledProcessError(-signal.SIGINT, "")],
+)
+def test_interrupted_sync_is_retried(write_export, monkeypatch, parser_error):
     write_export("grades.csv", create_grades_csv(5))
     with monkeypatch.context() as patch:
-        patch.setattr("subprocess.run", Mock(side_effect=SystemExit))
-        with pytest.raises(SystemExit):
+        patch.setattr("subprocess.run", Mock(side_effect=parser_error))
+        with pytest.raises((SystemExit, ApiError)):
             sync_export_directory()
 
     sync_export_directory()
