@@ -4,6 +4,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from psycopg.errors import ForeignKeyViolation, UniqueViolation
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from homerow.core.models import Record
@@ -31,6 +32,12 @@ def get_record(model: type[RecordT], record_id: UUID) -> RecordT:
     if record is None:
         raise RecordNotFoundError(model, record_id)
     return record
+
+
+def lock_record(model: type[Record], record_id: UUID) -> None:
+    """Wait for any concurrent edit or deletion, and block others until the transaction ends."""
+    # FOR NO KEY UPDATE does not block the insertion of rows that reference the record.
+    db.session.execute(select(model.id).filter_by(id=record_id).with_for_update(key_share=True))
 
 
 def save_record(record: RecordT, values: Values) -> RecordT:

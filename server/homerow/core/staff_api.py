@@ -14,7 +14,7 @@ from homerow.accounts.access import get_staff_user
 from homerow.core.models import Record
 from homerow.core.openapi import document_errors
 from homerow.core.pagination import Page, SortColumns, select_page
-from homerow.core.records import delete_record, get_record, save_record
+from homerow.core.records import delete_record, get_record, lock_record, save_record
 from homerow.core.schemas import CursorQuerySchema, Values, create_page_schema
 from homerow.extensions import db
 
@@ -78,6 +78,7 @@ def add_resource_routes(blueprint: Blueprint, path: str, resource: StaffResource
     @document_errors(409)
     def replace_record(values: Values, id: UUID) -> Record:
         """Replace a record"""
+        lock_record(resource.model, id)
         record = resource.save(get_record(resource.model, id), values)
         db.session.commit()
         return record

@@ -12,14 +12,8 @@ from homerow.announcements.models import Category
 from homerow.extensions import db
 from tests.factories.content import AnnouncementFactory
 from tests.support.broadcasts import URGENT_EVENT, connect_guest_socket, post_urgent_announcement
+from tests.support.database import WAIT_FOR_BLOCKED_TRANSACTION
 from tests.support.servers import SERVER_DIRECTORY, STARTUP_TIMEOUT_SECONDS, run_gunicorn
-
-WAIT_FOR_BLOCKED_TRANSACTION = text("""
-    DO $$ BEGIN
-        WHILE NOT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))
-        LOOP PERFORM pg_sleep(0.05); END LOOP;
-    END $$
-""")
 
 
 @pytest.fixture

@@ -1,8 +1,15 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event, func, select
+from sqlalchemy import event, func, select, text
 
 from homerow.extensions import db
+
+WAIT_FOR_BLOCKED_TRANSACTION = text("""
+    DO $$ BEGIN
+        WHILE NOT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))
+        LOOP PERFORM pg_sleep(0.05); END LOOP;
+    END $$
+""")
 
 
 def count_rows(model):

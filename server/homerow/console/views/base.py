@@ -16,7 +16,7 @@ from homerow.console.wording import describe_refused_delete
 from homerow.core.clock import get_current_time
 from homerow.core.models import Record
 from homerow.core.pagination import Page, select_page
-from homerow.core.records import RecordInUseError
+from homerow.core.records import RecordInUseError, lock_record
 from homerow.core.schemas import CamelCaseSchema, Text, Values
 from homerow.core.staff_api import StaffResource
 from homerow.errors import ApiError
@@ -100,6 +100,8 @@ class ResourceView(ListView, BaseModelView):
             record_id = UUID(id)
         except ValueError:
             abort(404)
+        if request.method == "POST":
+            lock_record(self.resource.model, record_id)
         return db.session.get(self.resource.model, record_id)
 
     def list_records(self, filters: Values, cursor: str | None) -> Page:
