@@ -1,9 +1,6 @@
 """Real Celery and gunicorn processes that share TEST_REDIS_URL."""
 
 import os
-import subprocess
-import sys
-from contextlib import contextmanager
 
 import pytest
 from sqlalchemy import text
@@ -12,8 +9,9 @@ from homerow.announcements.models import Category
 from homerow.extensions import db
 from tests.factories.content import AnnouncementFactory
 from tests.support.broadcasts import URGENT_EVENT, connect_guest_socket, post_urgent_announcement
+from tests.support.celery_processes import run_celery
 from tests.support.database import WAIT_FOR_BLOCKED_TRANSACTION
-from tests.support.servers import SERVER_DIRECTORY, STARTUP_TIMEOUT_SECONDS, run_gunicorn
+from tests.support.servers import STARTUP_TIMEOUT_SECONDS, run_gunicorn
 
 
 @pytest.fixture
@@ -25,16 +23,6 @@ def redis_environment(environment):
 def receive_event(redis_environment):
     with run_gunicorn(redis_environment) as server, connect_guest_socket(server) as receive_event:
         yield receive_event
-
-
-@contextmanager
-def run_celery(environment, command):
-    arguments = [sys.executable, "-m", "celery", "--app", "celery_app", *command.split()]
-    with subprocess.Popen(arguments, cwd=SERVER_DIRECTORY, env=os.environ | environment) as process:
-        try:
-            yield
-        finally:
-            process.terminate()
 
 
 def test_event_reaches_a_socket_of_another_server(redis_environment, staff_headers, receive_event):
