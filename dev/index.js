@@ -2,16 +2,12 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
-import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 
 import AppRoot from "@/AppRoot";
-import DueDatePicker from "@/components/tasks/DueDatePicker";
-import { pickAttachments } from "@/services/attachmentPicker";
 import { configureNetwork } from "@/services/network";
 import { createPushService } from "@/services/push";
 import { createSocketService } from "@/services/socket";
-import { runBackgroundRefresh } from "@/stores/backgroundRefresh";
 import { showToast } from "@/stores/toast";
 
 import { createFakeNotifications } from "./fakeNotifications";
@@ -29,18 +25,9 @@ const options = {
   ...globalThis.homerowDevOptions,
 };
 
-const createPhoneServices = () => {
-  // Required here, because expo-notifications starts native listeners when it is imported.
-  const { defineBackgroundTask } = require("@/services/backgroundTask");
-  const { createNotificationService } = require("@/services/notifications");
-  return {
-    notificationService: createNotificationService(),
-    backgroundTask: defineBackgroundTask(() => runBackgroundRefresh(services)),
-    openSystemSettings: openSettings,
-    pickAttachments,
-    DueDatePicker,
-  };
-};
+// Required lazily, because expo-notifications starts native listeners when it is imported.
+const loadPhoneServices = (pushService) =>
+  require("@/phoneServices").createPhoneServices(pushService);
 
 const createPreviewServices = () => {
   const notificationService = createFakeNotifications({
@@ -63,11 +50,13 @@ const createPreviewServices = () => {
 configureNetwork(options.apiUrl);
 
 const socketService = createSocketService(options.apiUrl);
+const pushService =
+  options.pushService === "live" ? createPushService(socketService) : createFakePush();
 const services = {
   apiUrl: options.apiUrl,
   socketService,
-  pushService: options.pushService === "live" ? createPushService(socketService) : createFakePush(),
-  ...(Platform.OS === "web" ? createPreviewServices() : createPhoneServices()),
+  pushService,
+  ...(Platform.OS === "web" ? createPreviewServices() : loadPhoneServices(pushService)),
 };
 
 // Gives the debugger's console and end-to-end tests access to the stand-ins.

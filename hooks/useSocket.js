@@ -1,15 +1,15 @@
-import { focusManager } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 
 import { useSessionStore } from "@/stores/session";
 
+import { useIsForeground } from "./useIsForeground";
 import { useServices } from "./useServices";
 
 /** Keeps the socket connected, with the current token, while the app is in the foreground. */
 export const useSocketConnection = () => {
   const { socketService } = useServices();
   const token = useSessionStore((session) => session.token);
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     if (!isForeground) return undefined;

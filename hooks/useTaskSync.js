@@ -8,7 +8,7 @@ import {
   sendTaskEdit,
   useTaskEditStore,
 } from "@/stores/taskEdits";
-import { getBackoffDelayMs } from "@/utils/submissions";
+import { getRetryDelayMs } from "@/utils/retry";
 
 import { useUserId } from "./queries";
 import { getCachedTaskList } from "./useTasks";
@@ -35,11 +35,10 @@ const startTaskSync = () => {
     sendNextEdit();
   };
 
-  const handleFailure = ({ retryAfterSeconds }) => {
+  const handleFailure = (error) => {
     isSending = false;
     failureCount += 1;
-    const delayMs = retryAfterSeconds ? retryAfterSeconds * 1000 : getBackoffDelayMs(failureCount);
-    retryTimer = setTimeout(sendNextEdit, delayMs);
+    retryTimer = setTimeout(sendNextEdit, getRetryDelayMs(error, failureCount));
   };
 
   const unsubscribeFunctions = [

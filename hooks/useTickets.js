@@ -10,7 +10,7 @@ import {
   markTicketRead,
   replyToTicket,
 } from "@/services/api/tickets";
-import { createPersonalKey, queryClient } from "@/services/queryClient";
+import { createPersonalKey, queryClient, refreshQueries } from "@/services/queryClient";
 import { discardDraft, NEW_TICKET_KEY, submitDraft, useTicketDraft } from "@/stores/ticketDrafts";
 
 import { usePersonalQuery, useUserId } from "./queries";
@@ -20,12 +20,7 @@ const TICKETS_KEY = ["tickets"];
 const LIST_KEY = [...TICKETS_KEY, "list"];
 const createThreadKey = (id) => [...TICKETS_KEY, "thread", id];
 
-const invalidateKey = async (userId, key) => {
-  const queryKey = createPersonalKey(userId, ...key);
-  // Invalidation alone would reuse a first request in flight, whose response may predate the change.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-};
+const invalidateKey = (userId, key) => refreshQueries(createPersonalKey(userId, ...key));
 
 export const invalidateAllTickets = (userId) => invalidateKey(userId, TICKETS_KEY);
 

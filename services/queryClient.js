@@ -31,3 +31,10 @@ export const removeOtherAccountQueries = (userId) =>
     queryKey: ["personal"],
     predicate: ({ queryKey }) => queryKey[1] !== userId,
   });
+
+/** Invalidates the queries under queryKey after a change on the server. */
+export const refreshQueries = async (queryKey) => {
+  // Invalidation alone reuses a first request in flight, whose response may predate the change.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+};

@@ -1,8 +1,10 @@
 import { uuid } from "expo-modules-core";
 
-import { createGuestOptions, recordAttendance, recordCheckIn } from "@/services/api/attendance";
-import { createPersonalKey, queryClient } from "@/services/queryClient";
-import { getBackoffDelayMs, getRejectionCode, isAvailableTo } from "@/utils/submissions";
+import { recordAttendance, recordCheckIn } from "@/services/api/attendance";
+import { createGuestOptions } from "@/services/api/client";
+import { createPersonalKey, refreshQueries } from "@/services/queryClient";
+import { getRetryDelayMs } from "@/utils/retry";
+import { getRejectionCode, isAvailableTo } from "@/utils/submissions";
 
 import { useSessionStore } from "./session";
 import { addSubmission, listPendingSubmissions, updateSubmission } from "./submissionQueue";
@@ -16,13 +18,6 @@ export const ATTENDANCE_RECORDS_KEY = "attendanceRecords";
  */
 const attemptsById = new Map();
 
-const refreshAttendanceRecords = async () => {
-  const queryKey = createPersonalKey(useSessionStore.getState().userId, ATTENDANCE_RECORDS_KEY);
-  // Invalidation alone reuses a first request in flight, whose response may lack the new record.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-};
-
 const acceptSubmission = (submission, record) => {
   attemptsById.delete(submission.id);
   updateSubmission(submission.id, {
@@ -31,7 +26,7 @@ const acceptSubmission = (submission, record) => {
     rejectionCode: undefined,
     title: record.eventTitle ?? submission.title,
   });
-  refreshAttendanceRecords();
+  refreshQueries(createPersonalKey(useSessionStore.getState().userId, ATTENDANCE_RECORDS_KEY));
 };
 
 const rejectSubmission = ({ id }, rejectionCode) => {
@@ -39,11 +34,9 @@ const rejectSubmission = ({ id }, rejectionCode) => {
   updateSubmission(id, { submissionStatus: "rejected", rejectionCode });
 };
 
-const scheduleRetry = (submission, attempt, retryAfterSeconds) => {
-  attempt.isBlocking = Boolean(retryAfterSeconds);
-  const delayMs = retryAfterSeconds
-    ? retryAfterSeconds * 1000
-    : getBackoffDelayMs(attempt.attemptCount);
+const scheduleRetry = (submission, attempt, error) => {
+  attempt.isBlocking = Boolean(error.retryAfterSeconds);
+  const delayMs = getRetryDelayMs(error, attempt.attemptCount);
   attempt.retryTimer = setTimeout(() => {
     attempt.isBlocking = false;
     if (listPendingSubmissions().some(({ id }) => id === submission.id)) sendSubmission(submission);
@@ -67,7 +60,7 @@ export const sendSubmission = async (submission) => {
   } catch (error) {
     const rejectionCode = getRejectionCode(submission, error, Date.now());
     if (rejectionCode) rejectSubmission(submission, rejectionCode);
-    else scheduleRetry(submission, attempt, error.retryAfterSeconds);
+    else scheduleRetry(submission, attempt, error);
   }
 };
 

@@ -18,8 +18,6 @@
 import { DAY_MS, MINUTE_MS } from "./dates";
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
-const INITIAL_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
 const REJECTION_STATUSES = [403, 409, 422];
 const DUPLICATE_CODES = ["attendance_duplicate", "check_in_duplicate"];
 
@@ -45,12 +43,6 @@ export const getRejectionCode = (submission, { status, code, fieldErrors }, now)
     fieldErrors?.recordedAt?.[0].includes("24 hours before") &&
     now >= getExpiryTime(submission) - MAX_CLOCK_SKEW_MS;
   return isExpired ? "submission_expired" : code;
-};
-
-/** Exponential backoff, with jitter so that the phones in one room do not retry together. */
-export const getBackoffDelayMs = (attemptCount) => {
-  const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
-  return delayMs * (1 - Math.random() / 4);
 };
 
 /**

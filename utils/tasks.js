@@ -1,3 +1,5 @@
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "@/constants/limits";
+
 import { groupItems, sortByTime } from "./collections";
 import {
   DAY_MS,
@@ -9,8 +11,6 @@ import {
 } from "./dates";
 import { countCharacters, formatCount } from "./text";
 
-const MAX_TITLE_LENGTH = 200;
-const MAX_NOTES_LENGTH = 20_000;
 const MAX_QUOTED_TITLE_LENGTH = 60;
 
 export const isTaskOverdue = ({ done, dueAt }, { now }) =>
@@ -62,7 +62,7 @@ const validateLength = (text, maxLength) => {
 /** Returns the error message of each field, or null for a valid field. */
 export const validateTask = ({ title, notes }) => ({
   title: title.trim() ? validateLength(title, MAX_TITLE_LENGTH) : "Give your task a title",
-  notes: validateLength(notes ?? "", MAX_NOTES_LENGTH),
+  notes: validateLength(notes ?? "", MAX_BODY_LENGTH),
 });
 
 /** Returns task with a single-line title, and with trimmed notes or null. */

@@ -1,8 +1,7 @@
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "@/constants/limits";
+
 import { getEpochDay } from "./dates";
 import { countCharacters, formatCount } from "./text";
-
-const MAX_SUBJECT_LENGTH = 200;
-const MAX_BODY_LENGTH = 20_000;
 
 const findTextError = (text, maxLength, emptyMessage) => {
   const length = countCharacters(text);
@@ -12,7 +11,7 @@ const findTextError = (text, maxLength, emptyMessage) => {
 };
 
 export const findSubjectError = (subject) =>
-  findTextError(subject, MAX_SUBJECT_LENGTH, "Add a subject");
+  findTextError(subject, MAX_TITLE_LENGTH, "Add a subject");
 
 export const findBodyError = (body) => findTextError(body, MAX_BODY_LENGTH, "Write a message");
 

@@ -5,12 +5,6 @@ import { getList, httpClient, requireField } from "./client";
 const postSubmission = async (path, body, options) =>
   requireField(await httpClient.post(path, body, options), "receivedAt");
 
-/** Returns the request options that send deviceId without the signed-in account's token. */
-export const createGuestOptions = (deviceId) => ({
-  isAnonymous: true,
-  headers: { "X-Device-Id": deviceId },
-});
-
 /**
  * @param {Schemas["AttendanceRequest"]} body
  * @returns {Promise<Schemas["AttendanceRecord"]>}

@@ -14,9 +14,18 @@ export class ApiError extends Error {
 /**
  * Resolves with the response body, and rejects with an ApiError. Extra request options:
  * - isAnonymous: send neither the token nor the device ID.
- * - isPublic: the response is the same for every caller, so it stays valid after a sign-out.
+ * - allowsEndedSession: resolve even if the session has ended since the request was sent.
  */
 export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+
+/** For a response that is the same for every caller, and so stays valid after a sign-out. */
+export const PUBLIC_OPTIONS = { allowsEndedSession: true };
+
+/** Returns the request options that send deviceId without the signed-in account's token. */
+export const createGuestOptions = (deviceId) => ({
+  isAnonymous: true,
+  headers: { "X-Device-Id": deviceId },
+});
 
 let session = null;
 
@@ -38,7 +47,7 @@ const addCredentials = (config) => {
 };
 
 const readResponseBody = ({ config, status, data }) => {
-  if (config.token && !config.isPublic && !isCurrentToken(config.token)) {
+  if (config.token && !config.allowsEndedSession && !isCurrentToken(config.token)) {
     throw new ApiError({
       code: "unauthorized",
       message: `The session ended before ${config.url} responded`,
@@ -81,7 +90,7 @@ export const getList = async (path, options) =>
   requireField(await httpClient.get(path, options), "items");
 
 /** Resolves with the items of an unpaged public list. */
-export const getPublicItems = async (path) => (await getList(path, { isPublic: true })).items;
+export const getPublicItems = async (path) => (await getList(path, PUBLIC_OPTIONS)).items;
 
 export const getPublicRecord = async (path, id) =>
-  requireField(await httpClient.get(`${path}/${encodeURIComponent(id)}`, { isPublic: true }), "id");
+  requireField(await httpClient.get(`${path}/${encodeURIComponent(id)}`, PUBLIC_OPTIONS), "id");

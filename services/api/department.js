@@ -1,5 +1,5 @@
-import { httpClient, requireField } from "./client";
+import { httpClient, PUBLIC_OPTIONS, requireField } from "./client";
 
 /** @returns {Promise<import("./client").Schemas["Config"]>} */
 export const getDepartment = async () =>
-  requireField(await httpClient.get("/config", { isPublic: true }), "timeZone");
+  requireField(await httpClient.get("/config", PUBLIC_OPTIONS), "timeZone");

@@ -1,15 +1,11 @@
-import { getList, httpClient, requireField } from "./client";
+import { createGuestOptions, getList, httpClient, requireField } from "./client";
 
 /** @typedef {import("./client").Schemas} Schemas */
 
 /** @param {Schemas["NotificationCategories"]} categories */
 export const replaceNotificationPreferences = async (deviceId, categories) =>
   requireField(
-    await httpClient.put(
-      "/notification-preferences",
-      { categories },
-      { isAnonymous: true, headers: { "X-Device-Id": deviceId } },
-    ),
+    await httpClient.put("/notification-preferences", { categories }, createGuestOptions(deviceId)),
     "categories",
   );
 

@@ -1,5 +1,5 @@
-import { getList } from "./client";
+import { getList, PUBLIC_OPTIONS } from "./client";
 
 /** @returns {Promise<import("./client").Schemas["OutcomePage"]>} */
 export const listOutcomes = (cursor) =>
-  getList("/outcomes", { params: { cursor }, isPublic: true });
+  getList("/outcomes", { ...PUBLIC_OPTIONS, params: { cursor } });

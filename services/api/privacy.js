@@ -2,6 +2,6 @@ import { httpClient } from "./client";
 
 /**
  * Deletes the account's personal data and revokes every token. A concurrent request can therefore
- * get a 401 and end the session first, so isPublic keeps this response from being discarded.
+ * get a 401 and end the session before this response arrives.
  */
-export const deleteAccountData = () => httpClient.delete("/me", { isPublic: true });
+export const deleteAccountData = () => httpClient.delete("/me", { allowsEndedSession: true });
