@@ -54,7 +54,8 @@ const getLocalTime = (timestamp, timeZone) => {
     .format(new Date(timestamp))
     .match(/\d+/g)
     .map(Number);
-  return new Date(Date.UTC(year, month - 1, day, hour, minute));
+  // Hermes on Android can format the hour after midnight as 24, although hourCycle is h23.
+  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
 };
 
 export const isPhoneInCollegeTime = ({ now, timeZone }) =>

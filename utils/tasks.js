@@ -13,6 +13,9 @@ import { countCharacters, formatCount } from "./text";
 
 const MAX_QUOTED_TITLE_LENGTH = 60;
 
+// In Hermes, localeCompare creates a native collator for each comparison.
+const titleCollator = new Intl.Collator("en-GB");
+
 export const isTaskOverdue = ({ done, dueAt }, { now }) =>
   !done && dueAt !== null && Date.parse(dueAt) < now;
 
@@ -32,7 +35,9 @@ export const groupTasks = (tasks, clock) => groupItems(tasks, (task) => getGroup
 
 /** Returns a copy of tasks, ordered by dueAt (null last) and then by title. */
 export const sortTasks = (tasks) => {
-  const tasksByTitle = [...tasks].sort((first, second) => first.title.localeCompare(second.title));
+  const tasksByTitle = [...tasks].sort((first, second) =>
+    titleCollator.compare(first.title, second.title),
+  );
   const datedTasks = tasksByTitle.filter(({ dueAt }) => dueAt !== null);
   const undatedTasks = tasksByTitle.filter(({ dueAt }) => dueAt === null);
   return [...sortByTime(datedTasks, "dueAt"), ...undatedTasks];

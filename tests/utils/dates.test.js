@@ -1,12 +1,18 @@
 import { CLOCK, getOffsetTime } from "@/tests/support/times";
 import {
+  DAY_MS,
   formatAge,
   formatClockTime,
   formatFullDate,
   formatRelativeDay,
   getDayOffset,
+  getEpochDay,
   isPhoneInCollegeTime,
 } from "@/utils/dates";
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
 
 it.each([
   ["2027-01-15T00:05:00Z", "00:05"],
@@ -17,6 +23,14 @@ it.each([
 
 it("uses the college's date when it differs from the UTC date", () => {
   expect(formatFullDate("2027-06-30T23:30:00Z", CLOCK)).toBe("Thursday 1 July");
+});
+
+it("reads hour 24 from Hermes on Android as the start of the same day", () => {
+  jest.spyOn(Intl, "DateTimeFormat").mockReturnValueOnce({ format: () => "15/01/2027, 24:05" });
+
+  const epochDay = getEpochDay("2027-01-15T00:05:00Z", { timeZone: "Europe/Dublin" });
+
+  expect(epochDay).toBe(Date.parse("2027-01-15") / DAY_MS);
 });
 
 it("counts calendar days across a clock change", () => {
