@@ -16,7 +16,11 @@ export class ApiError extends Error {
  * - isAnonymous: send neither the token nor the device ID.
  * - allowsEndedSession: resolve even if the session has ended since the request was sent.
  */
-export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+export const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  // React Native sends cookies by default, and a load balancer's would identify anonymous feedback.
+  withCredentials: false,
+});
 
 /** For a response that is the same for every caller, and so stays valid after a sign-out. */
 export const PUBLIC_OPTIONS = { allowsEndedSession: true };
