@@ -14,6 +14,7 @@ import {
   registerCategories,
   useSettingsStore,
 } from "@/stores/settings";
+import { hasPendingSubmissions, useSubmissionQueueStore } from "@/stores/submissionQueue";
 import { showToast } from "@/stores/toast";
 
 import { useClock } from "./useClock";
@@ -74,7 +75,8 @@ const useReminderScheduling = () => {
 const useBackgroundTaskRegistration = () => {
   const { backgroundTask } = useServices();
   const isOptedIn = useSettingsStore(hasEnabledCategory);
-  const isTaskNeeded = useReminderStore(hasReminders) || isOptedIn;
+  const isSubmissionPending = useSubmissionQueueStore(hasPendingSubmissions);
+  const isTaskNeeded = useReminderStore(hasReminders) || isOptedIn || isSubmissionPending;
   useEffect(() => {
     backgroundTask.setEnabled(isTaskNeeded);
   }, [backgroundTask, isTaskNeeded]);

@@ -4,18 +4,12 @@ import { useEffect } from "react";
 import { getResultPath, reopenResult } from "@/components/attendance/links";
 import { useSubmissionQueueStore } from "@/stores/submissionQueue";
 import { showToast } from "@/stores/toast";
-import { isDuplicate } from "@/utils/submissions";
+import { describeLateRejection, isUnrecorded } from "@/utils/submissions";
 
 import { RESULT_TIMEOUT_MS } from "./useSubmissions";
 
-const MESSAGES = {
-  attendance: "Your saved attendance wasn't recorded.",
-  check_in: "Your saved check-in wasn't recorded.",
-};
-
 const isLateRejection = (submission) =>
-  submission.submissionStatus === "rejected" &&
-  !isDuplicate(submission) &&
+  isUnrecorded(submission) &&
   // The difference is negative once a clock that was ahead has been corrected.
   Math.abs(Date.now() - Date.parse(submission.recordedAt)) > RESULT_TIMEOUT_MS;
 
@@ -29,7 +23,7 @@ export const useRejectionToast = () => {
           .filter((candidate) => !previousQueue.submissions.includes(candidate))
           .find(isLateRejection);
         if (!submission || pathname === getResultPath(submission.id)) return;
-        showToast(MESSAGES[submission.kind], {
+        showToast(describeLateRejection(submission), {
           label: "See why",
           onPress: () => reopenResult(submission.id),
         });

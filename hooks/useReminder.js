@@ -30,8 +30,7 @@ export const useReminderActions = ({ itemType, item, onSet, onTooLate }) => {
     // The trigger time can pass while the permission prompt is open.
     if (!validateLeadTime(leadMinutes)) return;
     const reminder = createReminder(itemType, item, leadMinutes);
-    saveReminder(reminder);
-    onSet(reminder);
+    if (await saveReminder(reminder)) onSet(reminder);
   };
 
   return { validateLeadTime, setReminder };

@@ -1,7 +1,9 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
-const TASK_NAME = "homerow.notificationSync";
+import { createSerialQueue } from "@/utils/serialQueue";
+
+const TASK_NAME = "homerow.backgroundRefresh";
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 /** Call at module scope of the entry file, because the system runs the task without mounting React. */
@@ -14,10 +16,14 @@ export const defineBackgroundTask = (runTask) => {
       return BackgroundTaskResult.Failed;
     }
   });
+  // Both calls check the registration before changing it, so an overlapping one would be skipped.
+  const enqueueChange = createSerialQueue();
   return {
     setEnabled: (isEnabled) =>
-      isEnabled
-        ? registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
-        : unregisterTaskAsync(TASK_NAME),
+      enqueueChange(() =>
+        isEnabled
+          ? registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
+          : unregisterTaskAsync(TASK_NAME),
+      ),
   };
 };

@@ -18,9 +18,9 @@ export const configureNetwork = (apiUrl) => {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state !== "background"),
-    );
+    const handleAppState = (state) => setFocused(state !== "background");
+    handleAppState(AppState.currentState);
+    const subscription = AppState.addEventListener("change", handleAppState);
     return () => subscription.remove();
   });
 };
@@ -33,4 +33,14 @@ export const subscribeToResume = (listener) => {
     unsubscribeOnline();
     unsubscribeFocus();
   };
+};
+
+export const waitUntilForeground = async () => {
+  if (focusManager.isFocused()) return;
+  await new Promise((resolve) => {
+    const unsubscribe = focusManager.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
 };

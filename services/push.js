@@ -15,20 +15,38 @@ import { subscribeToResume } from "./network";
  */
 
 const CURSOR_KEY = "homerow.notificationCursor.v1";
+const CURSOR_PATTERN = /^\d{1,18}$/;
 
 export const clearFeedCursor = () => AsyncStorage.removeItem(CURSOR_KEY);
 
-const readUnseenNotices = async (handler) => {
-  let page;
-  do {
-    page = await listNotifications(await AsyncStorage.getItem(CURSOR_KEY));
-    for (const notice of page.items) await handler(notice);
-    await AsyncStorage.setItem(CURSOR_KEY, page.nextCursor);
-  } while (page.hasMore);
+/** Resolves with null for a corrupt cursor, which the server would refuse on every read. */
+const readStoredCursor = async () => {
+  const cursor = await AsyncStorage.getItem(CURSOR_KEY);
+  return CURSOR_PATTERN.test(cursor) ? cursor : null;
 };
 
 /** @returns {PushService} An implementation that reads the server's feed, with no push vendor. */
 export const createPushService = (socketService) => {
+  // Also kept in memory, so that full storage does not repeat a notice on each read.
+  let cursor = null;
+  let registeredCategories = {};
+
+  const register = (deviceId, categories) => {
+    registeredCategories = categories;
+    return replaceNotificationPreferences(deviceId, categories);
+  };
+
+  const readUnseenNotices = async (handler) => {
+    cursor ??= await readStoredCursor();
+    let page;
+    do {
+      page = await listNotifications(cursor);
+      for (const notice of page.items) await handler(notice);
+      cursor = page.nextCursor;
+      await AsyncStorage.setItem(CURSOR_KEY, cursor);
+    } while (page.hasMore);
+  };
+
   // Concurrent reads would send the same cursor and deliver a notice twice.
   const enqueueRead = createSerialQueue();
   const readFeed = (handler) => enqueueRead(() => readUnseenNotices(handler));
@@ -36,8 +54,12 @@ export const createPushService = (socketService) => {
   const onReceive = (handler) => {
     // A failed read leaves the cursor unchanged, so the next read delivers its notices.
     const attemptRead = () => Promise.allSettled([readFeed(handler)]);
+    const handleFeedChange = ({ categories }) => {
+      const isOptedOut = categories.every((category) => registeredCategories[category] === false);
+      if (!isOptedOut) attemptRead();
+    };
     const subscriptions = [
-      socketService.subscribe("notifications:changed", attemptRead),
+      socketService.subscribe("notifications:changed", handleFeedChange),
       socketService.subscribe("connect", attemptRead),
       subscribeToResume(attemptRead),
     ];
@@ -45,5 +67,5 @@ export const createPushService = (socketService) => {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 
-  return { register: replaceNotificationPreferences, onReceive, readFeed };
+  return { register, onReceive, readFeed };
 };

@@ -27,9 +27,10 @@ export const startSession = ({ token, userId }) => {
 /** Signs out at once, offline too. The token is revoked when the server can be reached. */
 export const signOut = () => {
   const { token, userId, unrevokedTokens } = useSessionStore.getState();
+  // Written before the session, whose userId is the only way to find this data after a restart.
+  clearAccountData(userId);
   useSessionStore.setState({ unrevokedTokens: [...unrevokedTokens, token] });
   setSession({ token: null, userId: null });
-  clearAccountData(userId);
   revokePendingTokens();
 };
 

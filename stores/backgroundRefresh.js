@@ -1,6 +1,8 @@
 import { getDepartment } from "@/services/api/department";
+import { createRejectionNotification, isUnrecorded } from "@/utils/submissions";
 
 import { presentNotice } from "./notices";
+import { loadStores } from "./persistedStores";
 import {
   hasReminders,
   refreshCalendarItems,
@@ -9,21 +11,17 @@ import {
 } from "./reminders";
 import { useSessionStore } from "./session";
 import { hasEnabledCategory, registerCategories, useSettingsStore } from "./settings";
+import { flushSubmissionQueue } from "./submissionDelivery";
+import { getSubmissions, listPendingSubmissions } from "./submissionQueue";
 
-const REQUIRED_STORES = [useSessionStore, useSettingsStore, useReminderStore];
-
-let hasHydrationStarted = false;
-useSessionStore.persist.onHydrate(() => {
-  hasHydrationStarted = true;
-});
-
-/** Resolves with false if storage is unreadable, or if the app is starting and still reading it. */
-const loadStores = async () => {
-  // A second rehydrate() aborts the first, and the app would then start with an empty session.
-  if (!hasHydrationStarted) {
-    await Promise.all(REQUIRED_STORES.map((store) => store.persist.rehydrate()));
+const deliverSubmissions = async ({ notificationService }) => {
+  const pendingIds = listPendingSubmissions().map(({ id }) => id);
+  await flushSubmissionQueue();
+  if ((await notificationService.getPermission()) !== "granted") return;
+  const sentSubmissions = getSubmissions().filter(({ id }) => pendingIds.includes(id));
+  for (const submission of sentSubmissions.filter(isUnrecorded)) {
+    await notificationService.scheduleNotification(createRejectionNotification(submission));
   }
-  return REQUIRED_STORES.every((store) => store.persist.hasHydrated());
 };
 
 const refreshNotices = async ({ pushService, notificationService }) => {
@@ -42,7 +40,14 @@ const refreshReminders = async ({ notificationService }) => {
 
 /** The background task's work. It runs whether or not React is mounted. */
 export const runBackgroundRefresh = async (services) => {
-  if (!(await loadStores())) return;
-  await refreshNotices(services);
-  await refreshReminders(services);
+  await loadStores();
+  if (!useSessionStore.getState().deviceId) throw new Error("The stored deviceId is unreadable");
+  const steps = [
+    deliverSubmissions(services),
+    refreshNotices(services),
+    refreshReminders(services),
+  ];
+  // The system suspends the app when this settles, so a rejection waits for the other steps.
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
 };

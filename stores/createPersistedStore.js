@@ -4,7 +4,25 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 import { showToast } from "./toast";
 
+// The keys whose latest read failed. Their values may be intact, so they are never overwritten.
+const unreadableKeys = new Set();
+
+const readItem = async (key) => {
+  try {
+    const value = await AsyncStorage.getItem(key);
+    unreadableKeys.delete(key);
+    return value;
+  } catch (error) {
+    unreadableKeys.add(key);
+    throw error;
+  }
+};
+
 const writeItem = async (key, value) => {
+  if (unreadableKeys.has(key)) {
+    showToast("Couldn't open this phone's storage, so changes aren't saved. Restart Homerow.");
+    return false;
+  }
   try {
     await AsyncStorage.setItem(key, value);
     return true;
@@ -14,24 +32,29 @@ const writeItem = async (key, value) => {
   }
 };
 
-const reportReadError = (_state, error) => {
-  if (error)
-    showToast("Some data saved on this phone couldn't be read. Check your recent activity.");
-};
+export const isStoreReadable = (store) => !unreadableKeys.has(store.persist.getOptions().name);
 
 /**
  * Creates a zustand store that is kept in AsyncStorage as `homerow.${name}`, and loaded by
- * restoreStores. Its setState resolves with true once the state is written, or with false.
+ * loadStores. Its setState resolves with true once the state is written, or with false.
+ * A stored state is not loaded if isValidState(state) returns false or throws.
  * A change to a released store's shape raises `version` and adds a `migrate` function.
  */
-export const createPersistedStore = ({ name, version, initialState, ...persistOptions }) =>
+export const createPersistedStore = ({ name, initialState, isValidState, ...persistOptions }) =>
   create(
     persist(() => initialState, {
       name: `homerow.${name}`,
-      version,
-      storage: createJSONStorage(() => ({ ...AsyncStorage, setItem: writeItem })),
+      storage: createJSONStorage(() => ({
+        ...AsyncStorage,
+        getItem: readItem,
+        setItem: writeItem,
+      })),
       skipHydration: true,
-      onRehydrateStorage: () => reportReadError,
+      merge: (storedState) => {
+        const state = { ...initialState, ...storedState };
+        if (!isValidState(state)) throw new Error(`The stored state of ${name} is invalid`);
+        return state;
+      },
       ...persistOptions,
     }),
   );

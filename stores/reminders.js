@@ -3,13 +3,27 @@ import { getEvent, listEvents } from "@/services/api/events";
 import {
   createCancellationNotification,
   createReminderNotification,
+  isLeadTime,
   isTriggerPast,
   reconcileReminders,
   selectSoonestReminders,
 } from "@/utils/reminders";
 import { createSerialQueue } from "@/utils/serialQueue";
+import { isString } from "@/utils/validators";
 
-import { createPersistedStore } from "./createPersistedStore";
+import { createPersistedStore, isStoreReadable } from "./createPersistedStore";
+
+const isValidReminder = ({
+  itemType,
+  itemId,
+  scheduledNotificationId,
+  title,
+  leadMinutes,
+  itemTime,
+}) =>
+  [itemType, itemId, scheduledNotificationId, title].every(isString) &&
+  isLeadTime(leadMinutes) &&
+  Number.isFinite(itemTime);
 
 export const useReminderStore = createPersistedStore({
   name: "reminders",
@@ -19,16 +33,24 @@ export const useReminderStore = createPersistedStore({
     // Reminders that a move made too late, until the student has been notified.
     unreportedCancellations: [],
   },
+  isValidState: ({ reminders, unreportedCancellations }) =>
+    reminders.every(isValidReminder) && unreportedCancellations.every(isValidReminder),
 });
 
 const omitItem = (reminders, itemId) => reminders.filter((reminder) => reminder.itemId !== itemId);
 
 export const hasReminders = ({ reminders }) => reminders.length > 0;
 
-export const saveReminder = (reminder) =>
-  useReminderStore.setState(({ reminders }) => ({
+/** Resolves with false, and restores the previous reminders, if storage cannot be written. */
+export const saveReminder = async (reminder) => {
+  const { reminders } = useReminderStore.getState();
+  const isSaved = await useReminderStore.setState({
     reminders: [...omitItem(reminders, reminder.itemId), reminder],
-  }));
+  });
+  // The next launch would cancel an unsaved reminder without telling the student.
+  if (!isSaved) await useReminderStore.setState({ reminders });
+  return isSaved;
+};
 
 export const removeReminder = (itemId) =>
   useReminderStore.setState(({ reminders }) => ({ reminders: omitItem(reminders, itemId) }));
@@ -80,6 +102,8 @@ const cancelOtherNotifications = async (notificationService, keptReminders) => {
 /** Makes the system's scheduled notifications match the store, and reports cancellations. */
 export const syncReminderNotifications = (notificationService, timeZone) =>
   enqueueScheduling(async () => {
+    // The scheduled notifications of an unreadable store are still valid.
+    if (!isStoreReadable(useReminderStore)) return;
     const clock = { now: Date.now(), timeZone };
     const { reminders, unreportedCancellations } = useReminderStore.getState();
     const soonestReminders = selectSoonestReminders(reminders, clock.now);

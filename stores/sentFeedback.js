@@ -1,3 +1,5 @@
+import { isString, isStringOrNull } from "@/utils/validators";
+
 import { createPersistedStore } from "./createPersistedStore";
 
 /** The only link between anonymous feedback and its sender. An entry is { id, userId }. */
@@ -5,6 +7,8 @@ export const useSentFeedbackStore = createPersistedStore({
   name: "sentFeedback",
   version: 1,
   initialState: { entries: [] },
+  isValidState: ({ entries }) =>
+    entries.every(({ id, userId }) => isString(id) && isStringOrNull(userId)),
 });
 
 export const recordSentFeedback = (id, userId) =>

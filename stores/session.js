@@ -4,6 +4,7 @@ import { revokeToken } from "@/services/api/accounts";
 import { setSessionHandlers } from "@/services/api/client";
 import { removeOtherAccountQueries } from "@/services/queryClient";
 import { getErrorMessage } from "@/utils/errorMessages";
+import { isString, isStringOrNull } from "@/utils/validators";
 
 import { createPersistedStore } from "./createPersistedStore";
 import { showToast } from "./toast";
@@ -20,15 +21,22 @@ export const useSessionStore = createPersistedStore({
     // Tokens of sign-outs that have not reached the server yet.
     unrevokedTokens: [],
   },
+  isValidState: ({ deviceId, token, userId, expiredUserId, unrevokedTokens }) =>
+    [deviceId, token, userId, expiredUserId].every(isStringOrNull) &&
+    (token === null) === (userId === null) &&
+    unrevokedTokens.every(isString),
 });
 
 export const ensureDeviceId = async () => {
   if (!useSessionStore.getState().deviceId) await useSessionStore.setState({ deviceId: uuid.v4() });
 };
 
-export const setSession = ({ token, userId, expiredUserId = null }) => {
-  useSessionStore.setState({ token, userId, expiredUserId });
+export const setSession = async ({ token, userId, expiredUserId = null }) => {
+  const replacesValidToken = useSessionStore.getState().token !== null && !expiredUserId;
+  const write = useSessionStore.setState({ token, userId, expiredUserId });
   removeOtherAccountQueries(userId);
+  // Full storage would otherwise sign the previous account in again at the next launch.
+  if (!(await write) && replacesValidToken) useSessionStore.persist.clearStorage();
 };
 
 export const revokePendingTokens = async () => {

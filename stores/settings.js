@@ -1,18 +1,30 @@
 import { deleteNotificationPreferences } from "@/services/api/notifications";
+import { isLeadTime } from "@/utils/reminders";
 import { createSerialQueue } from "@/utils/serialQueue";
 
 import { createPersistedStore } from "./createPersistedStore";
 import { useSessionStore } from "./session";
 
+const INITIAL_CATEGORIES = {
+  urgent: false,
+  academic: false,
+  events: false,
+  exams: false,
+  deadlines: false,
+};
+
 export const useSettingsStore = createPersistedStore({
   name: "settings",
   version: 1,
   initialState: {
-    categories: { urgent: false, academic: false, events: false, exams: false, deadlines: false },
+    categories: INITIAL_CATEGORIES,
     /** @type {"synced" | "pending" | "failed"} Whether the push service has `categories`. */
     registrationStatus: "synced",
     defaultLeadMinutes: 1440,
   },
+  isValidState: ({ categories, defaultLeadMinutes }) =>
+    Object.keys(INITIAL_CATEGORIES).every((name) => typeof categories[name] === "boolean") &&
+    isLeadTime(defaultLeadMinutes),
 });
 
 // Requests run in order, so that older categories never replace newer ones on the server.

@@ -14,7 +14,7 @@ export const ATTENDANCE_RECORDS_KEY = "attendanceRecords";
 /**
  * The latest attempt of each pending submission. isBlocking is true while its request is in
  * flight, and until its Retry-After has elapsed.
- * @type {Map<string, { attemptCount: number, isBlocking: boolean, retryTimer?: number }>}
+ * @type {Map<string, { attemptCount, isBlocking, request: Promise<void>, retryTimer? }>}
  */
 const attemptsById = new Map();
 
@@ -43,17 +43,9 @@ const scheduleRetry = (submission, attempt, error) => {
   }, delayMs);
 };
 
-/** Makes one attempt with the credentials of the submission's owner. It never rejects. */
-export const sendSubmission = async (submission) => {
-  const { userId, deviceId } = useSessionStore.getState();
-  const previousAttempt = attemptsById.get(submission.id);
-  if (previousAttempt?.isBlocking || !isAvailableTo(submission, userId)) return;
-
-  clearTimeout(previousAttempt?.retryTimer);
-  const attempt = { attemptCount: (previousAttempt?.attemptCount ?? 0) + 1, isBlocking: true };
-  attemptsById.set(submission.id, attempt);
-
+const runAttempt = async (submission, attempt) => {
   const sendRequest = submission.kind === "check_in" ? recordCheckIn : recordAttendance;
+  const { deviceId } = useSessionStore.getState();
   const options = submission.userId === null ? createGuestOptions(deviceId) : {};
   try {
     acceptSubmission(submission, await sendRequest(submission, options));
@@ -62,6 +54,19 @@ export const sendSubmission = async (submission) => {
     if (rejectionCode) rejectSubmission(submission, rejectionCode);
     else scheduleRetry(submission, attempt, error);
   }
+};
+
+/** Makes one attempt with the owner's credentials, or awaits the one in flight. It never rejects. */
+export const sendSubmission = async (submission) => {
+  if (!isAvailableTo(submission, useSessionStore.getState().userId)) return;
+  let attempt = attemptsById.get(submission.id);
+  if (!attempt?.isBlocking) {
+    clearTimeout(attempt?.retryTimer);
+    attempt = { attemptCount: (attempt?.attemptCount ?? 0) + 1, isBlocking: true };
+    attemptsById.set(submission.id, attempt);
+    attempt.request = runAttempt(submission, attempt);
+  }
+  await attempt.request;
 };
 
 /**

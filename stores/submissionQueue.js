@@ -1,8 +1,14 @@
 import { isPending } from "@/utils/submissions";
+import { isString, isStringOrNull, isTimestamp } from "@/utils/validators";
 
 import { createPersistedStore } from "./createPersistedStore";
 
 const MAX_HISTORY_LENGTH = 100;
+
+const isValidSubmission = ({ id, kind, studentId, submissionStatus, userId, recordedAt }) =>
+  [id, kind, studentId, submissionStatus].every(isString) &&
+  isStringOrNull(userId) &&
+  isTimestamp(recordedAt);
 
 export const useSubmissionQueueStore = createPersistedStore({
   name: "submissionQueue",
@@ -11,9 +17,10 @@ export const useSubmissionQueueStore = createPersistedStore({
     /** @type {import("@/utils/submissions").Submission[]} Oldest first. */
     submissions: [],
   },
+  isValidState: ({ submissions }) => submissions.every(isValidSubmission),
 });
 
-const getSubmissions = () => useSubmissionQueueStore.getState().submissions;
+export const getSubmissions = () => useSubmissionQueueStore.getState().submissions;
 
 const setSubmissions = (submissions) => useSubmissionQueueStore.setState({ submissions });
 
@@ -32,6 +39,8 @@ export const updateSubmission = (id, changes) =>
       submission.id === id ? { ...submission, ...changes } : submission,
     ),
   );
+
+export const hasPendingSubmissions = ({ submissions }) => submissions.some(isPending);
 
 export const listPendingSubmissions = () => getSubmissions().filter(isPending);
 

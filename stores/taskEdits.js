@@ -14,16 +14,23 @@
 
 import { listTasks, putTask } from "@/services/api/tasks";
 import { quoteTaskTitle, sortTasks } from "@/utils/tasks";
+import { isString, isTimestamp } from "@/utils/validators";
 
 import { createPersistedStore } from "./createPersistedStore";
 import { showToast } from "./toast";
 
 const RETRYABLE_ERROR_CODES = ["server_unreachable", "rate_limit_exceeded", "unauthorized"];
 
+const isValidEdit = ({ userId, syncStatus, task }) =>
+  [userId, syncStatus, task.id, task.title].every(isString) &&
+  isTimestamp(task.updatedAt) &&
+  (task.dueAt === null || isTimestamp(task.dueAt));
+
 export const useTaskEditStore = createPersistedStore({
   name: "taskEdits",
   version: 1,
   initialState: { edits: [], revision: 0 },
+  isValidState: ({ edits, revision }) => edits.every(isValidEdit) && Number.isInteger(revision),
 });
 
 const listEdits = (userId) =>

@@ -10,6 +10,8 @@ export const LEAD_TIME_OPTIONS = [
 // iOS keeps at most 64 pending notifications.
 const MAX_SCHEDULED_COUNT = 60;
 
+export const isLeadTime = (minutes) => LEAD_TIME_OPTIONS.some(({ value }) => value === minutes);
+
 export const formatLeadTime = (leadMinutes) =>
   LEAD_TIME_OPTIONS.find(({ value }) => value === leadMinutes).label;
 

@@ -29,6 +29,21 @@ export const isPending = ({ submissionStatus }) => submissionStatus === "pending
 
 export const isDuplicate = ({ rejectionCode }) => DUPLICATE_CODES.includes(rejectionCode);
 
+/** Returns true for a rejection that leaves the student without a record. */
+export const isUnrecorded = (submission) =>
+  submission.submissionStatus === "rejected" && !isDuplicate(submission);
+
+export const describeLateRejection = ({ kind }) =>
+  `Your saved ${kind === "check_in" ? "check-in" : "attendance"} wasn't recorded.`;
+
+export const createRejectionNotification = (submission) => ({
+  id: `rejection-${submission.id}`,
+  title: submission.title ?? "Event check-in",
+  body: describeLateRejection(submission),
+  path: "/attendance/history",
+  channelId: "reminders",
+});
+
 /** A guest's submission is available to every session, and an account's only to its own. */
 export const isAvailableTo = (submission, userId) => [null, userId].includes(submission.userId);
 

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { PERSISTED_STORES } from "@/stores/persistedStores";
@@ -13,10 +12,10 @@ import {
   restartApp,
   setOnline,
 } from "@/tests/support/app";
+import { failStorageWrites } from "@/tests/support/storage";
 import { failOperation, receiveSocketEvent, renderWithTicket } from "@/tests/support/tickets";
 
 const SUCCESS_MESSAGE = "Your data has been deleted";
-const writeStorageItem = AsyncStorage.setItem.getMockImplementation();
 
 const deleteData = async () => {
   await pressButton("Delete my data");
@@ -28,10 +27,6 @@ const expectFailure = (expectedReason) => {
   expect(screen.getByText(/couldn't finish deleting/)).toHaveTextContent(expectedReason);
   expect(screen.queryByText(SUCCESS_MESSAGE)).toBeNull();
 };
-
-afterEach(() => {
-  AsyncStorage.setItem.mockImplementation(writeStorageItem);
-});
 
 describe("for a student", () => {
   beforeEach(() => renderWithTicket({ url: "/settings" }));
@@ -141,7 +136,7 @@ describe("for a guest", () => {
   });
 
   it("shows a failure when storage cannot be written", async () => {
-    AsyncStorage.setItem.mockRejectedValue(new Error("database or disk is full"));
+    failStorageWrites();
 
     await deleteData();
 

@@ -17,14 +17,11 @@ import {
   setForeground,
   setOnline,
 } from "@/tests/support/app";
+import { receiveSocketEvent } from "@/tests/support/tickets";
 import { getOffsetTime } from "@/tests/support/times";
 
 const listPresentedIds = () => services.notificationService.state.presented.map(({ id }) => id);
 
-const receiveSocketEvent = async (eventName, payload) => {
-  act(() => services.socketService.receiveEvent(eventName, payload));
-  await advanceTime();
-};
 const receiveFeedChange = (category = "exams") =>
   receiveSocketEvent("notifications:changed", { categories: [category] });
 
@@ -122,6 +119,14 @@ describe("with the real PushService", () => {
     expect(listPresentedIds()).toEqual([api.state.notices[0].id]);
   });
 
+  it("does not read the feed after a change in a category that is off", async () => {
+    const expectedCount = api.listRequests("GET /notifications").length;
+
+    await receiveFeedChange("events");
+
+    expect(api.listRequests("GET /notifications")).toHaveLength(expectedCount);
+  });
+
   it("raises a notice once across concurrent reads and a restart", async () => {
     services.socketService.receiveEvent("notifications:changed", { categories: ["exams"] });
     await receiveFeedChange();
@@ -141,8 +146,8 @@ describe("with the real PushService", () => {
   it("stores the cursor of an empty page", async () => {
     api.state.notices = [buildNotice({ category: "events" })];
 
-    await receiveFeedChange("events");
-    await receiveFeedChange("events");
+    await receiveSocketEvent("connect");
+    await receiveSocketEvent("connect");
 
     expect(api.listRequests("GET /notifications").at(-1).query).toEqual({ cursor: "1" });
   });
@@ -163,7 +168,7 @@ describe("with the real PushService", () => {
     await pressControl("switch", "Exams");
     api.state.notices.push(buildNotice({ category: "urgent" }));
 
-    await receiveFeedChange();
+    await receiveFeedChange("urgent");
 
     expect(listPresentedIds()).toEqual([api.state.notices[1].id]);
   });
