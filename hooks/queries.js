@@ -1,6 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { createPersonalKey, queryClient } from "@/services/queryClient";
+import {
+  createPersonalKey,
+  createRecordKey,
+  queryClient,
+  refreshQueries,
+} from "@/services/queryClient";
 import { useSessionStore } from "@/stores/session";
 
 /** Returns the signed-in account's ID, or null for a guest. */
@@ -18,9 +23,9 @@ export const usePersonalQuery = ({ queryKey, ...options }) => {
 
 export const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
 
-/** A record's query, which starts from its most recent copy in the lists under listKey. */
-export const useRecordQuery = ({ listKey, id, getRecord }) => {
-  const [cachedCopy] = queryClient
+/** Returns { record, dataUpdatedAt } for each list under listKey that has the id, newest first. */
+const listCachedCopies = (listKey, id) =>
+  queryClient
     .getQueryCache()
     .findAll({ queryKey: listKey })
     .map(({ state: { data = [], dataUpdatedAt } }) => ({
@@ -30,9 +35,31 @@ export const useRecordQuery = ({ listKey, id, getRecord }) => {
     .filter(({ record }) => record)
     .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
 
+/**
+ * A record's query, which starts from its most recent copy in the lists under listKey. A response
+ * that shows the record changed or removed also refreshes those lists.
+ */
+export const useRecordQuery = ({ listKey, id, getRecord }) => {
+  const refreshOutdatedLists = (currentRecord) => {
+    const isOutdated = ({ record }) => JSON.stringify(record) !== JSON.stringify(currentRecord);
+    if (listCachedCopies(listKey, id).some(isOutdated)) refreshQueries(listKey);
+  };
+
+  const fetchRecord = async () => {
+    try {
+      const record = await getRecord(id);
+      refreshOutdatedLists(record);
+      return record;
+    } catch (error) {
+      if (error.code === "not_found") refreshOutdatedLists(null);
+      throw error;
+    }
+  };
+
+  const [cachedCopy] = listCachedCopies(listKey, id);
   return useQuery({
-    queryKey: ["record", ...listKey, id],
-    queryFn: () => getRecord(id),
+    queryKey: createRecordKey(listKey, id),
+    queryFn: fetchRecord,
     initialData: cachedCopy?.record,
     initialDataUpdatedAt: cachedCopy?.dataUpdatedAt,
     refetchOnMount: "always",

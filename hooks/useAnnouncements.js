@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { getAnnouncement, listAnnouncements } from "@/services/api/announcements";
-import { createPublicKey, queryClient, STALE_TIME_MS } from "@/services/queryClient";
+import { createPublicKey, MOUNTED_STALE_TIME_MS, queryClient } from "@/services/queryClient";
 
 import { flattenPages, useRecordQuery } from "./queries";
 
@@ -29,7 +29,7 @@ export const useAnnouncementList = (category = null) =>
     initialData: () => deriveCategoryData(category),
     initialDataUpdatedAt: () => getUnfilteredState()?.dataUpdatedAt,
     // Derived data can be incomplete, so it is stale until the first response replaces it.
-    staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : STALE_TIME_MS),
+    staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : MOUNTED_STALE_TIME_MS),
   });
 
 export const useAnnouncement = (id) =>

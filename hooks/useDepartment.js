@@ -1,7 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { getDepartment } from "@/services/api/department";
-import { createPublicKey } from "@/services/queryClient";
+import { createPublicKey, REFERENCE_DATA_OPTIONS } from "@/services/queryClient";
 
 export const useDepartment = () =>
-  useQuery({ queryKey: createPublicKey("department"), queryFn: getDepartment });
+  useQuery({
+    ...REFERENCE_DATA_OPTIONS,
+    queryKey: createPublicKey("department"),
+    queryFn: getDepartment,
+  });

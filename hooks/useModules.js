@@ -2,11 +2,15 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { listModules } from "@/services/api/modules";
-import { createPublicKey } from "@/services/queryClient";
+import { createPublicKey, REFERENCE_DATA_OPTIONS } from "@/services/queryClient";
 
 import { selectListRecord } from "./selectListRecord";
 
-const MODULES_QUERY = { queryKey: createPublicKey("modules"), queryFn: listModules };
+const MODULES_QUERY = {
+  ...REFERENCE_DATA_OPTIONS,
+  queryKey: createPublicKey("modules"),
+  queryFn: listModules,
+};
 
 export const useModules = () => useQuery(MODULES_QUERY);
 

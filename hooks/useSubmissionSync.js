@@ -4,13 +4,11 @@ import { subscribeToResume } from "@/services/network";
 import { cancelSubmissionRetries, flushSubmissionQueue } from "@/stores/submissionDelivery";
 
 import { useUserId } from "./queries";
-import { useCourseList } from "./useCourses";
 import { useRejectionToast } from "./useRejectionToast";
 
-/** Flushes the queue at launch, sign-in and resume, and caches the courses for offline use. */
+/** Flushes the queue at launch, sign-in and resume. */
 export const useSubmissionSync = () => {
   const userId = useUserId();
-  useCourseList();
   useRejectionToast();
 
   useEffect(() => {
