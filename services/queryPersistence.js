@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 
+import { isString } from "@/utils/validators";
+
 import { isPersistedQuery, queryClient } from "./queryClient";
 
 const CACHE_VERSION = "1";
@@ -34,9 +36,24 @@ const limitTotalSize = (queries) => {
     .map(({ query }) => query);
 };
 
+const replaceQueries = (cache, queries) => ({ ...cache, clientState: { queries, mutations: [] } });
+
 const serializeCache = (cache) => {
   const queries = limitTotalSize(cache.clientState.queries.map(createStoredQuery));
-  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
+  return JSON.stringify(replaceQueries(cache, queries));
+};
+
+const listRecords = (data) =>
+  data.pages?.flatMap((page) => page.items) ?? data.items ?? [data].flat();
+
+// The department's configuration is the only record without an id.
+const hasValidData = ({ state }) =>
+  listRecords(state.data).every((record) => isString(record?.id ?? record?.timeZone));
+
+/** Drops the queries whose data is corrupt. If this throws, the persister drops the whole cache. */
+const deserializeCache = (text) => {
+  const cache = JSON.parse(text);
+  return replaceQueries(cache, cache.clientState.queries.filter(hasValidData));
 };
 
 /** Restores the stored cache, then stores each change. Returns [unsubscribe, restorePromise]. */
@@ -47,6 +64,7 @@ export const startQueryPersistence = () =>
       storage: AsyncStorage,
       key: "homerow.queryCache",
       serialize: serializeCache,
+      deserialize: deserializeCache,
     }),
     buster: CACHE_VERSION,
     maxAge: Infinity,

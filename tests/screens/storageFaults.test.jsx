@@ -5,6 +5,7 @@ import { AppState } from "react-native";
 import { buildDeadline, buildUser } from "@/tests/factories/content";
 import { pressButton, pressControl } from "@/tests/support/actions";
 import {
+  advanceTime,
   api,
   renderApp,
   restartApp,
@@ -57,6 +58,22 @@ describe("a corrupt store", () => {
     expect(screen.queryByText(/couldn't be read/)).toBeNull();
   });
 });
+
+it.each([[{}], [[null]], [{ pages: [{}] }]])(
+  "refetches cached queries whose data is %j",
+  async (data) => {
+    api.state.deadlines = [buildDeadline()];
+    await renderApp();
+    await advanceTime(2000);
+    const cache = JSON.parse(await AsyncStorage.getItem("homerow.queryCache"));
+    for (const query of cache.clientState.queries) query.state.data = data;
+    await AsyncStorage.setItem("homerow.queryCache", JSON.stringify(cache));
+
+    await restartApp();
+
+    expect(screen.getByText("Database design report")).toBeOnTheScreen();
+  },
+);
 
 describe("a failed read", () => {
   const initialAppState = AppState.currentState;
