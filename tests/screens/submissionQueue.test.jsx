@@ -26,6 +26,11 @@ const getHeading = (name) => screen.getByRole("heading", { name });
 
 const respondUnavailable = () => createErrorResponse(503, "database_unavailable");
 
+const respondRateLimited = () => ({
+  ...createErrorResponse(429, "rate_limit_exceeded"),
+  headers: { "retry-after": "60" },
+});
+
 const stallRequest = () => new Promise(() => {});
 
 const dropResponse = (getResponse) => {
@@ -108,16 +113,19 @@ describe("delivery", () => {
   });
 
   it("sends nothing before Retry-After, even on foreground", async () => {
-    await markInterceptedAttendance(() => ({
-      ...createErrorResponse(429, "rate_limit_exceeded"),
-      headers: { "retry-after": "60" },
-    }));
+    await markInterceptedAttendance(respondRateLimited);
     await setForeground(false);
     await advanceTime(59_000);
-    await setForeground(true);
-    expect(api.listRequests(OPERATION)).toHaveLength(1);
 
-    await advanceTime(1000);
+    await setForeground(true);
+
+    expect(api.listRequests(OPERATION)).toHaveLength(1);
+  });
+
+  it("retries after Retry-After", async () => {
+    await markInterceptedAttendance(respondRateLimited);
+
+    await advanceTime(60_000);
 
     expect(api.listRequests(OPERATION)).toHaveLength(2);
   });
