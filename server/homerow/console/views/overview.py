@@ -25,6 +25,8 @@ from homerow.tickets.models import Ticket, TicketStatus
 
 MAX_TICKET_COUNT = 5
 MAX_POLL_COUNT = 4
+# The age at which the app warns students.
+MAX_SYNC_AGE = timedelta(hours=24)
 
 
 def count_matching_rows(*conditions: ColumnElement[bool]) -> int:
@@ -75,13 +77,15 @@ class OverviewView(ConsoleView):
     def index_view(self) -> str:
         today = convert_to_college_time(get_current_time()).date()
         attendance_conditions = build_filter_conditions(AttendanceRecord, today, today)
+        synced_at = db.session.scalar(select(GradeSync.synced_at))
         return self.render(
             "console/overview.html",
             today=today,
             open_ticket_count=count_matching_rows(Ticket.status == TicketStatus.OPEN),
             attendance_count=count_matching_rows(*attendance_conditions),
             unread_feedback_count=count_matching_rows(~Feedback.is_read),
-            grades_synced_at=db.session.scalar(select(GradeSync.synced_at)),
+            grades_synced_at=synced_at,
+            is_sync_stale=synced_at and get_current_time() - synced_at > MAX_SYNC_AGE,
             failed_imports=list_failed_imports(),
             kind_labels=KIND_LABELS,
             events=list_day_events(today),

@@ -21,7 +21,9 @@
   {% for run in failed_imports %}
     {{ ui.banner(kind_labels[run.kind] ~ " couldn't be imported " ~ run.started_at | day_and_time, "danger", url_for("console_imports.show_report", id=run.id)) }}
   {% else %}
-    {% if grades_synced_at %}
+    {% if is_sync_stale %}
+      {{ ui.banner("Grades were last synced " ~ grades_synced_at | age ~ " ago, so students see a warning", "warning", url_for("console_imports.index_view")) }}
+    {% elif grades_synced_at %}
       {{ ui.banner("Grades synced " ~ grades_synced_at | day_and_time, "success", url_for("console_imports.index_view")) }}
     {% else %}
       {{ ui.banner("No grades have been imported yet", "primary", url_for("console_imports.upload_file"), "Import records") }}
