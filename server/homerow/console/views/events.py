@@ -1,3 +1,4 @@
+from datetime import UTC
 from typing import Any
 from uuid import UUID
 
@@ -11,10 +12,17 @@ from homerow.check_ins.operations import count_check_ins
 from homerow.console.fields import MultilineField
 from homerow.console.views.base import ResourceView
 from homerow.core.records import get_record
+from homerow.core.schemas import Values
 from homerow.events.admin_routes import EVENTS
 from homerow.events.models import Event
 from homerow.events.operations import get_default_check_in_window
 from homerow.extensions import db
+
+
+def get_custom_check_in_times(event: Event) -> Values:
+    defaults = get_default_check_in_window(event.start_at, event.end_at)
+    stored_times = {name: getattr(event, name) for name in defaults}
+    return {name: time for name, time in stored_times.items() if time != defaults[name]}
 
 
 class EventView(ResourceView):
@@ -27,7 +35,7 @@ class EventView(ResourceView):
     form_args = {
         "title": {},
         "venue": {"description": "Students are told if the venue or the start changes."},
-        "start_at": {"label": "Starts"},
+        "start_at": {"label": "Starts", "description": "If this moves, check-in moves with it."},
         "end_at": {"label": "Ends"},
         "description": {"field_class": MultilineField},
         "check_in_opens_at": {
@@ -38,11 +46,20 @@ class EventView(ResourceView):
     }
 
     def on_form_prefill(self, form: Any, id: str) -> None:
-        """Leave default check-in times empty, so that they follow the event if it is moved."""
-        defaults = get_default_check_in_window(form.start_at.object_data, form.end_at.object_data)
-        for name, default_time in defaults.items():
-            if form[name].object_data == default_time:
-                form[name].data = None
+        """Leave default check-in times empty, so that save_event derives them again."""
+        custom_times = get_custom_check_in_times(self.get_one(id))
+        for field in (form.check_in_opens_at, form.check_in_closes_at):
+            field.data = custom_times.get(field.name)
+
+    def save_values(self, record: Any, values: Values) -> None:
+        """Keep each unedited custom check-in time at its offset from start_at."""
+        custom_times = get_custom_check_in_times(record) if record.start_at else {}
+        shifted_times = {
+            name: values["start_at"] + (time.astimezone(UTC) - record.start_at)
+            for name, time in custom_times.items()
+            if values.get(name) == time.astimezone(UTC)
+        }
+        super().save_values(record, values | shifted_times)
 
     @expose("/<uuid:id>/display")
     def show_display(self, id: UUID) -> str:
