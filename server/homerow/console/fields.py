@@ -55,7 +55,7 @@ class LinesField(TextAreaField):
 
 class PollOptionsField(LinesField):
     def process_data(self, value: Any) -> None:
-        self.data = [option.label for option in value or []]
+        self.data = self.object_data = [option.label for option in value or []]
 
     def process_formdata(self, valuelist: list[str]) -> None:
         super().process_formdata(valuelist)

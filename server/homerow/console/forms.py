@@ -1,6 +1,8 @@
 """Forms that are generated from a marshmallow schema, and validated by it."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Iterator, Mapping
+from contextlib import contextmanager
+from hashlib import sha256
 from typing import Any
 
 import wtforms
@@ -9,9 +11,9 @@ from marshmallow import Schema, ValidationError, fields
 from wtforms.validators import Optional
 
 from homerow.console.fields import CollegeTimeField
-from homerow.console.wording import reword_message
+from homerow.console.wording import describe_error, reword_message
 from homerow.core.schemas import EmailAddress, HttpUrl, Timestamp, Values
-from homerow.errors import FieldErrors, flatten_field_errors
+from homerow.errors import ApiError, FieldErrors, flatten_field_errors
 from homerow.submissions.schemas import CollegeDate
 
 FIELD_CLASSES: dict[type[fields.Field], type[wtforms.Field]] = {
@@ -22,6 +24,13 @@ FIELD_CLASSES: dict[type[fields.Field], type[wtforms.Field]] = {
     fields.Boolean: wtforms.BooleanField,
     fields.Integer: wtforms.IntegerField,
 }
+CONFLICT_MESSAGE = (
+    "Changed since you opened this page. Check it in a new tab, or save again to overwrite it."
+)
+
+
+def hash_stored_value(field: wtforms.Field) -> str:
+    return sha256(f"{field.name}={field.object_data}".encode()).hexdigest()
 
 
 class SchemaForm(BaseForm):
@@ -54,6 +63,23 @@ class SchemaForm(BaseForm):
             field = self.get_fields_by_data_key()[data_key]
             field.errors = field.errors or [prefix + reword_message(messages[0])]
 
+    @contextmanager
+    def catch_api_error(self, data_key: str) -> Iterator[None]:
+        """Attach an ApiError that the block raises to the field with data_key."""
+        try:
+            yield
+        except ApiError as error:
+            self.add_errors({data_key: [describe_error(error)]})
+
+    def list_stored_hashes(self) -> list[str]:
+        return [hash_stored_value(field) for field in self]
+
+    def add_conflict_errors(self, rendered_hashes: Collection[str]) -> None:
+        """Mark each field that would overwrite a value stored after the form was rendered."""
+        for field in self:
+            if hash_stored_value(field) not in rendered_hashes and field.data != field.object_data:
+                field.errors = [*field.errors, CONFLICT_MESSAGE]
+
 
 def parse_integer_choice(value: str | int) -> int | None:
     return int(value) if value else None
@@ -75,7 +101,8 @@ def create_field(
 
 def create_form_class(schema_class: type[Schema], form_args: Mapping[str, Any]) -> type[SchemaForm]:
     """form_args maps each name, in display order, to WTForms arguments and any `field_class`."""
-    schema = schema_class()
+    # A record's ID is never an input.
+    schema = schema_class(partial=["id"])
     form_fields = {
         name: create_field(schema.fields[name], **arguments)
         for name, arguments in form_args.items()

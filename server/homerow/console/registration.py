@@ -1,5 +1,7 @@
 """Assembly of the staff console: its menu, request guard and response headers."""
 
+from uuid import uuid4
+
 from flask import Blueprint, Flask, Response, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import Admin
@@ -92,6 +94,7 @@ def register_console(app: Flask) -> None:
     app.jinja_env.filters.update(TEMPLATE_FILTERS)
     app.add_template_global(get_current_time)
     app.add_template_global(get_staff_user)
+    app.add_template_global(uuid4)
     app.register_blueprint(assets)
     app.register_blueprint(sign_in.blueprint)
     create_admin().init_app(app)

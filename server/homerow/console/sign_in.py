@@ -42,11 +42,8 @@ blueprint = Blueprint("sign_in", __name__, url_prefix=CONSOLE_PATH)
 def request_code() -> ResponseReturnValue:
     form = EmailForm(get_form_data())
     if validate_form_on_submit(form):
-        try:
+        with form.catch_api_error("email"):
             send_code_unless_recent(form.values["email"])
-        except ApiError as error:
-            form.add_errors({"email": [describe_error(error)]})
-        else:
             session["email"] = form.values["email"]
             return redirect(url_for(".verify_code", next=get_redirect_target("next")))
     return render_template("console/sign_in_email.html", form=form)
@@ -58,10 +55,8 @@ def verify_code() -> ResponseReturnValue:
         return redirect(url_for(".request_code"))
     form = CodeForm(get_form_data(), email=session["email"])
     if validate_form_on_submit(form):
-        try:
+        with form.catch_api_error("code"):
             return start_session(**form.values)
-        except ApiError as error:
-            form.add_errors({"code": [describe_error(error)]})
     return render_template("console/sign_in_code.html", form=form)
 
 

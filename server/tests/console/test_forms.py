@@ -7,6 +7,7 @@ from homerow.announcements.models import Announcement
 from homerow.attendance.models import AttendanceRecord
 from homerow.check_ins.models import CheckIn
 from homerow.core.clock import get_current_time
+from homerow.core.schemas import MAX_BODY_LENGTH
 from homerow.deadlines.models import Deadline
 from homerow.events.models import Event
 from homerow.extensions import db
@@ -23,7 +24,7 @@ from tests.factories.content import (
 )
 from tests.factories.grades import GradeFactory
 from tests.factories.voice import FeedbackFactory, OutcomeFactory, PollFactory, VoteFactory
-from tests.support.console import get_form_values, get_page_text
+from tests.support.console import get_form_values, get_link_path, get_page_text
 from tests.support.database import count_rows, record_statements
 from tests.support.times import get_offset_time
 
@@ -135,6 +136,56 @@ def test_default_check_in_window_follows_a_moved_event(console):
     assert event.check_in_closes_at == event.end_at
 
 
+@pytest.mark.parametrize(
+    ("changes", "expected_closing_hour"),
+    [({}, 11), ({"check_in_closes_at": "2027-02-02T14:00"}, 14)],
+)
+def test_unedited_check_in_times_follow_a_moved_event(console, changes, expected_closing_hour):
+    event = EventFactory(
+        start_at=datetime(2027, 2, 1, 10, tzinfo=UTC),
+        check_in_opens_at=datetime(2027, 2, 1, 9, tzinfo=UTC),
+        check_in_closes_at=datetime(2027, 2, 1, 11, tzinfo=UTC),
+    )
+    times = {"start_at": "2027-02-02T10:00", "end_at": "2027-02-02T12:00"}
+
+    console.edit_record("events", event, **times, **changes)
+
+    assert event.check_in_opens_at == datetime(2027, 2, 2, 9, tzinfo=UTC)
+    assert event.check_in_closes_at == datetime(2027, 2, 2, expected_closing_hour, tzinfo=UTC)
+
+
+@pytest.mark.parametrize(
+    ("slug", "create_record", "name", "form_value"),
+    [
+        ("news", lambda: AnnouncementFactory(pinned=True), "pinned", []),
+        (
+            "news",
+            lambda: AnnouncementFactory(attachment_url="https://a.example"),
+            "attachment_url",
+            "",
+        ),
+        ("courses", lambda: CourseFactory(archived=True), "archived", []),
+        ("deadlines", lambda: DeadlineFactory(module_id=ModuleFactory().id), "module_id", ""),
+        ("events", EventFactory, "description", " \r\n"),
+        ("modules", lambda: ModuleFactory(outcomes=["Design"]), "outcomes", ""),
+    ],
+)
+def test_optional_value_can_be_cleared(console, slug, create_record, name, form_value):
+    record = create_record()
+
+    console.edit_record(slug, record, **{name: form_value})
+
+    assert not getattr(record, name)
+
+
+def test_emoji_and_line_break_each_count_as_one_character(console):
+    lines = ["🎓" * (MAX_BODY_LENGTH - 2), "é"]
+
+    console.submit_form("news/new/", title="Results", category="exams", body="\r\n".join(lines))
+
+    assert get_only_record(Announcement).body == "\n".join(lines)
+
+
 def test_clearing_the_time_publishes_scheduled_news(console):
     announcement = AnnouncementFactory(published_at=get_offset_time(days=1))
 
@@ -183,6 +234,22 @@ def test_check_in_correction_uses_the_filtered_event(console):
     console.submit_form(f"check-ins/new/?event_id={event.id}", student_id="1234567")
 
     assert get_only_record(CheckIn).event == event
+
+
+def test_check_in_correction_returns_to_the_filtered_list(console):
+    event = EventFactory()
+    form_path = get_link_path(console.get(f"check-ins/?event_id={event.id}"), "Add check-in")
+
+    response = console.submit_form(form_path, student_id="1234567")
+
+    assert response.request.args.to_dict() == {"event_id": str(event.id)}
+
+
+def test_duplicate_correction_is_a_field_error(console):
+    check_in = CheckInFactory()
+    values = {"event_id": check_in.event_id, "student_id": check_in.student_id}
+
+    assert "Student ID: Already recorded." in console.submit_form("check-ins/new/", **values).text
 
 
 def test_unreferenced_record_is_deleted(console):

@@ -1,5 +1,4 @@
 import re
-from html import unescape
 
 import pytest
 from markupsafe import escape
@@ -10,8 +9,8 @@ from homerow.core.pagination import PAGE_SIZE
 from homerow.directory.models import Club, Faq, StaffContact
 from homerow.extensions import db
 from homerow.feedback.operations import truncate_to_college_day
+from homerow.grades.operations import set_grade_sync_time
 from homerow.resources.models import Resource
-from homerow.tickets.models import TicketMessage, TicketStatus
 from tests.factories.accounts import UserFactory, create_student_user
 from tests.factories.attendance import AttendanceRecordFactory, CheckInFactory, CourseFactory
 from tests.factories.content import (
@@ -24,12 +23,11 @@ from tests.factories.tasks import create_assigned_task
 from tests.factories.tickets import (
     TicketFactory,
     TicketMessageFactory,
-    build_message_body,
     create_attachment,
 )
 from tests.factories.voice import FeedbackFactory, OutcomeFactory, PollFactory, VoteFactory
-from tests.support.console import get_page_text
-from tests.support.database import count_rows, record_statements
+from tests.support.console import get_link_path, get_page_text
+from tests.support.database import record_statements
 from tests.support.times import get_offset_time
 
 MARKUP = '"><em>markup</em>'
@@ -90,6 +88,12 @@ def list_page_statements(console, path):
     return statements
 
 
+def test_every_page_opens_on_an_empty_database(app, console):
+    paths = list_view_paths(app, "index_view") + list_view_paths(app, "create_view")
+
+    assert {console.get(path).status_code for path in paths} == {200}
+
+
 def test_html_in_stored_text_is_escaped_on_every_page(app, console):
     paths = create_listed_records(MARKUP)
     paths += list_view_paths(app, "index_view") + list_view_paths(app, "create_view")
@@ -127,9 +131,9 @@ def test_next_page_keeps_the_filter(console):
     AttendanceRecordFactory()
     course = CourseFactory()
     oldest_record, *_ = AttendanceRecordFactory.create_batch(PAGE_SIZE + 1, course=course)
-    first_page = console.get(f"attendance/?course_id={course.id}").text
+    first_page = console.get(f"attendance/?course_id={course.id}")
 
-    next_path = unescape(re.search(r'rel="next" href="/console/(.+?)"', first_page).group(1))
+    next_path = get_link_path(first_page, "Next page")
 
     row_titles = re.findall(r'row-title">(\d+)<', console.get(next_path).text)
     assert row_titles == [oldest_record.student_id]
@@ -196,41 +200,6 @@ def test_only_the_submitted_feedback_is_marked_as_read(console):
     assert [record.is_read for record in records] == [True, True, False]
 
 
-@pytest.mark.parametrize(("second_body", "expected_count"), [("Yes.", 1), ("Also Friday.", 2)])
-def test_resubmitted_reply_is_stored_only_if_edited(console, second_body, expected_count):
-    path = f"tickets/{TicketFactory().id}"
-    values = build_message_body(body="Yes.")
-    console.post(path, **values)
-
-    console.post(path, **values | {"body": second_body})
-
-    assert count_rows(TicketMessage) == expected_count
-
-
-def test_reply_emails_the_student(console, outbox):
-    ticket = TicketFactory()
-
-    console.post(f"tickets/{ticket.id}", **build_message_body())
-
-    assert [message.recipients for message in outbox] == [[ticket.owner.email]]
-
-
-def test_staff_can_close_a_ticket(console):
-    ticket = TicketFactory()
-
-    console.post(f"tickets/{ticket.id}/close")
-
-    assert ticket.status is TicketStatus.CLOSED
-
-
-def test_staff_can_download_an_attachment(client, console, student):
-    attachment = create_attachment(student, TicketFactory(owner=student), content=b"evidence")
-
-    download_url = console.get(f"tickets/attachments/{attachment.id}").location
-
-    assert client.get(download_url).data == b"evidence"
-
-
 @pytest.mark.parametrize(
     ("outcomes", "is_reported"),
     [
@@ -244,3 +213,11 @@ def test_overview_reports_only_a_latest_import_that_failed(console, outcomes, is
         db.session.commit()
 
     assert ("Grades couldn't be imported" in get_page_text(console.get(""))) is is_reported
+
+
+@pytest.mark.parametrize(("age_hours", "expected_tone"), [(23, "success"), (25, "warning")])
+def test_overview_warns_when_grades_are_over_a_day_old(console, age_hours, expected_tone):
+    set_grade_sync_time(get_offset_time(hours=-age_hours))
+    db.session.commit()
+
+    assert re.findall(r'"banner (\w+)"', console.get("").text) == [expected_tone]

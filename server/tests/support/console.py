@@ -1,5 +1,7 @@
 """A signed-in console client that submits forms as a browser does."""
 
+import re
+from functools import partial
 from html import unescape
 from html.parser import HTMLParser
 
@@ -44,6 +46,10 @@ def get_page_text(response):
     return unescape(response.text)
 
 
+def get_link_path(response, label):
+    return unescape(re.search(f'href="/console/([^"]+)">.*{label}</a>', response.text)[1])
+
+
 class ConsoleClient:
     def __init__(self, client, user=None):
         self.client = client
@@ -61,9 +67,12 @@ class ConsoleClient:
         form_values = {"csrf_token": self.csrf_token} | values
         return self.client.post(f"/console/{path}", data=form_values, follow_redirects=True)
 
+    def open_form(self, path):
+        """Return a function that posts the form's rendered values, overridden by its arguments."""
+        return partial(self.post, path, **get_form_values(self.get(path)).to_dict(flat=False))
+
     def submit_form(self, path, **changes):
-        """Post the form at path with its rendered values, except for changes."""
-        return self.post(path, **get_form_values(self.get(path)).to_dict(flat=False) | changes)
+        return self.open_form(path)(**changes)
 
     def edit_record(self, slug, record, **changes):
         return self.submit_form(f"{slug}/edit/?id={record.id}", **changes)

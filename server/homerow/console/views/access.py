@@ -14,8 +14,6 @@ from homerow.accounts.sign_in import clear_email_lock, list_locked_emails
 from homerow.console.forms import SchemaForm
 from homerow.console.sign_in import EmailForm
 from homerow.console.views.base import ConsoleView
-from homerow.console.wording import describe_error
-from homerow.errors import ApiError
 from homerow.extensions import db
 
 
@@ -44,11 +42,8 @@ class StaffAccessView(ConsoleView):
     ) -> ResponseReturnValue:
         form = EmailForm(get_form_data())
         if form.validate():
-            try:
+            with form.catch_api_error("email"):
                 operation(form.values["email"])
-            except ApiError as error:
-                form.add_errors({"email": [describe_error(error)]})
-            else:
                 db.session.commit()
                 flash(f"{form.values['email']} {result_text}.", "success")
                 return redirect(url_for(".index_view"))

@@ -103,6 +103,7 @@ class CheckInView(SubmissionView):
         "event_id": {
             "label": "Event",
             "choices": lambda form, field: NO_CHOICE | list_event_choices(field.data),
+            "description": "If it isn't listed, find it under Events and press Check-ins.",
         },
     }
     filter_form_class = create_form_class(

@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid5
 
-from flask import abort, flash, request
+from flask import abort, flash, request, url_for
 from flask_admin import BaseView, expose
 from flask_admin.model import BaseModelView
 from sqlalchemy import or_, select
@@ -21,6 +21,12 @@ from homerow.core.schemas import CamelCaseSchema, Text, Values
 from homerow.core.staff_api import StaffResource
 from homerow.errors import ApiError
 from homerow.extensions import db
+
+
+def derive_record_id() -> UUID:
+    """Return an ID that repeats only when one rendered form is resubmitted without an edit."""
+    form_id = request.form.get("form_id", type=UUID) or abort(422)
+    return uuid5(form_id, repr(request.form.to_dict(flat=False)))
 
 
 class SearchSchema(CamelCaseSchema):
@@ -120,8 +126,24 @@ class ResourceView(ListView, BaseModelView):
             form.process(request.args)
         return form
 
+    @expose("/edit/", methods=["GET", "POST"])
+    def edit_view(self) -> Any:
+        if request.method == "POST" and self.get_one(request.args["id"]) is None:
+            # Flask-Admin would redirect to the list, which discards the input.
+            flash(f"This {self.noun} has been deleted. You can add it again below.", "danger")
+            return_url = url_for(".index_view")
+            return self.render(self.create_template, form=self.create_form(), return_url=return_url)
+        return super().edit_view()
+
+    def validate_form(self, form: Any) -> bool:
+        is_valid = super().validate_form(form)
+        if rendered_hashes := request.form.getlist("stored_hashes"):
+            form.add_conflict_errors(rendered_hashes)
+        return is_valid and not form.errors
+
     def create_model(self, form: Any) -> Any:
-        return self.update_model(form, self.resource.model())
+        model, record_id = self.resource.model, derive_record_id()
+        return db.session.get(model, record_id) or self.update_model(form, model(id=record_id))
 
     def update_model(self, form: Any, model: Any) -> bool:
         try:

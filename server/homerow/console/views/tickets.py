@@ -1,16 +1,15 @@
-from uuid import UUID, uuid4, uuid5
+from uuid import UUID
 
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 from flask_admin.helpers import get_form_data, validate_form_on_submit
-from wtforms import HiddenField
 
 from homerow.accounts.access import get_staff_user
 from homerow.attachments.downloads import create_download_url
 from homerow.console.fields import MultilineField
 from homerow.console.forms import create_form_class
-from homerow.console.views.base import ListView
+from homerow.console.views.base import ListView, derive_record_id
 from homerow.core.pagination import Page
 from homerow.core.schemas import Values
 from homerow.extensions import db
@@ -19,11 +18,7 @@ from homerow.tickets.publishing import publish_ticket_change
 from homerow.tickets.schemas import NewTicketMessageSchema, TicketQuerySchema
 
 ReplyForm = create_form_class(
-    NewTicketMessageSchema,
-    {
-        "id": {"field_class": HiddenField, "default": uuid4},
-        "body": {"label": "Your reply", "field_class": MultilineField},
-    },
+    NewTicketMessageSchema, {"body": {"label": "Your reply", "field_class": MultilineField}}
 )
 
 
@@ -40,16 +35,14 @@ class TicketView(ListView):
         if not validate_form_on_submit(form):
             ticket = get_ticket(get_staff_user(), id)
             return self.render("console/ticket.html", ticket=ticket, form=form)
-        # A resubmitted form repeats the ID and stores nothing, unless its text has been edited.
-        message_id = uuid5(form.values["id"], form.values["body"])
-        change = reply_to_ticket(get_staff_user(), id, form.values | {"id": message_id})
+        change = reply_to_ticket(get_staff_user(), id, form.values | {"id": derive_record_id()})
         db.session.commit()
         publish_ticket_change(change)
         flash("Reply sent.", "success")
         return redirect(url_for(".answer_ticket", id=id))
 
     @expose("/<uuid:id>/close", methods=["POST"])
-    def post_closure(self, id: UUID) -> ResponseReturnValue:
+    def close_ticket(self, id: UUID) -> ResponseReturnValue:
         change = close_ticket(get_staff_user(), id)
         db.session.commit()
         publish_ticket_change(change)

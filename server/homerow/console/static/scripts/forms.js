@@ -2,8 +2,18 @@
 
 const dialog = document.querySelector("dialog");
 const draftForm = document.querySelector("form[data-draft]");
-let hasUnsavedDraft = Boolean(draftForm?.querySelector("[aria-invalid]"));
+let hasUnsavedDraft = draftForm?.dataset.draft === "unsaved";
 let confirmedForm = null;
+
+// Back restores the input of a submitted draft, and submitting it again would add a second record.
+const needsConfirmation = (form) =>
+  form.dataset.question &&
+  form !== confirmedForm &&
+  (form !== draftForm || history.state?.isDraftSubmitted);
+
+const clearBusyButtons = () => {
+  for (const button of document.querySelectorAll("[aria-busy]")) button.ariaBusy = null;
+};
 
 const requestConfirmation = (form, button) => {
   dialog.querySelector("#dialog-question").textContent = form.dataset.question;
@@ -24,12 +34,12 @@ document.addEventListener("submit", (event) => {
   if (form.method !== "post") return;
   if (button.ariaBusy) {
     event.preventDefault();
-  } else if (form.dataset.question && form !== confirmedForm) {
+  } else if (needsConfirmation(form)) {
     event.preventDefault();
     requestConfirmation(form, button);
   } else if (form === draftForm || !hasUnsavedDraft) {
-    hasUnsavedDraft = false;
     button.ariaBusy = "true";
+    if (form === draftForm) history.replaceState({ isDraftSubmitted: true }, "");
   }
 });
 
@@ -45,10 +55,9 @@ draftForm?.addEventListener("submit", (event) => {
 draftForm?.addEventListener("input", () => (hasUnsavedDraft = true));
 
 window.addEventListener("beforeunload", (event) => {
-  if (hasUnsavedDraft) event.preventDefault();
+  if (hasUnsavedDraft && !document.querySelector("[aria-busy]")) event.preventDefault();
 });
 
-// The back-forward cache restores a page with its button still busy.
-window.addEventListener("pageshow", () => {
-  for (const button of document.querySelectorAll("[aria-busy]")) button.ariaBusy = null;
-});
+// A button would stay busy in a page from the back-forward cache, and after the browser's Stop.
+window.addEventListener("pageshow", clearBusyButtons);
+window.navigation?.addEventListener("navigateerror", clearBusyButtons);

@@ -9,8 +9,20 @@
 {% block content %}
   <div class="columns">
     <div class="card stack">
-      <form method="post" id="record-form" class="fields" novalidate data-draft>
+      <form
+        method="post" id="record-form" class="fields" novalidate data-draft="{{ 'unsaved' if request.method == 'POST' }}"
+        {% if not model %}
+          action="{{ url_for('.create_view', url=request.args.get('url')) }}"
+          data-question="Add another {{ admin_view.noun }}?"
+          data-warning="You've already sent this form once. Check the list before you send it again."
+        {% endif %}
+      >
         {{ forms.csrf_input() }}
+        {% if model %}
+          {% for hash in form.list_stored_hashes() %}{{ forms.hidden_input("stored_hashes", hash) }}{% endfor %}
+        {% else %}
+          {{ forms.hidden_input("form_id", uuid4()) }}
+        {% endif %}
         {% for field in form %}
           {{ forms.feedback_links(field) if field.type == "FeedbackLinksField" else forms.input(field) }}
         {% endfor %}

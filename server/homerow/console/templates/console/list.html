@@ -13,7 +13,9 @@
 
 {% block actions %}
   {% if admin_view.can_create %}
-    {{ ui.button_link(admin_view.create_label, url_for(".create_view", **filters), "plus") }}
+    {# The filters prefill the form and are restored afterwards. A search would hide the new record. #}
+    {% set query = dict(filters, url=url_for(".index_view", **filters)) if filters and "search" not in filters else {} %}
+    {{ ui.button_link(admin_view.create_label, url_for(".create_view", **query), "plus") }}
   {% endif %}
 {% endblock %}
 

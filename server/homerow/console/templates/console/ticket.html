@@ -25,9 +25,9 @@
           </li>
         {% endfor %}
       </ol>
-      <form method="post" class="card stack" novalidate data-draft>
+      <form method="post" class="card stack" novalidate data-draft="{{ 'unsaved' if form.errors }}">
         {{ forms.csrf_input() }}
-        {{ form["id"] }}
+        {{ forms.hidden_input("form_id", uuid4()) }}
         {{ forms.input(form.body) }}
         <div class="actions"><button class="button">Send reply</button></div>
       </form>
@@ -46,7 +46,7 @@
       </div>
       <div class="card-footer">
         <span id="ticket-status" data-live>{{ ui.badge(*parts.TICKET_STATUSES[ticket.status]) }}</span>
-        {% if ticket.status != "closed" %}{{ forms.action("Close ticket", url_for(".post_closure", id=ticket.id)) }}{% endif %}
+        {% if ticket.status != "closed" %}{{ forms.action("Close ticket", url_for(".close_ticket", id=ticket.id)) }}{% endif %}
       </div>
     </aside>
   </div>

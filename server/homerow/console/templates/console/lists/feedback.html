@@ -10,7 +10,7 @@
   {% if unread_records %}
     <form method="post" action="{{ url_for('.set_read_status', url=request.full_path) }}">
       {{ forms.csrf_input() }}
-      {% for record in unread_records %}<input type="hidden" name="id" value="{{ record.id }}">{% endfor %}
+      {% for record in unread_records %}{{ forms.hidden_input("id", record.id) }}{% endfor %}
       <button class="button" name="status" value="read">Mark page as read</button>
     </form>
   {% endif %}

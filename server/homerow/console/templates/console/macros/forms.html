@@ -1,7 +1,11 @@
 {% import "console/macros/ui.html" as ui %}
 
+{% macro hidden_input(name, value) %}
+  <input type="hidden" name="{{ name }}" value="{{ value }}">
+{% endmacro %}
+
 {% macro csrf_input() %}
-  <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+  {{ hidden_input("csrf_token", csrf_token()) }}
 {% endmacro %}
 
 {% macro field_notes(field) %}
@@ -51,7 +55,7 @@
 {% macro action(label, url, values=[], class="link", question=none, warning="This can't be undone.") %}
   <form method="post" action="{{ url }}" {% if question %}data-question="{{ question }}" data-warning="{{ warning }}"{% endif %}>
     {{ csrf_input() }}
-    {% for name, value in values %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
+    {% for name, value in values %}{{ hidden_input(name, value) }}{% endfor %}
     <button class="{{ class }}">{{ label }}</button>
   </form>
 {% endmacro %}
