@@ -31,6 +31,8 @@ const handleSocketConnect = () => {
       { cancelRefetch: false },
     );
   }
+  // An urgent announcement must not be missed, even between a recent response and the connection.
+  setTimeout(() => refreshQueries(createPublicKey("announcements", "urgent")), REFETCH_DELAY_MS);
   // The server is reachable again, so the other lists that failed are retried.
   queryClient.refetchQueries(
     { queryKey: createPublicKey(), type: "active", stale: true },

@@ -87,10 +87,20 @@ it("refreshes Home after a clock that was ahead has been corrected", async () =>
 
 it("shows an announcement that was published during a short socket outage", async () => {
   await renderApp();
-  api.state.announcements = [buildAnnouncement({ category: "urgent", title: "Lab 2 is closed" })];
+  api.state.announcements = [buildAnnouncement()];
   await advanceTime(10_000);
 
   await receiveSocketEvent("connect");
+
+  expect(screen.getByText("Choose your project")).toBeOnTheScreen();
+});
+
+it("shows an urgent announcement that was published just before the socket connected", async () => {
+  await renderApp();
+  api.state.announcements = [buildAnnouncement({ category: "urgent", title: "Lab 2 is closed" })];
+
+  await receiveSocketEvent("connect");
+  await advanceTime(2000);
 
   expect(screen.getByText("Lab 2 is closed")).toBeOnTheScreen();
 });
