@@ -2,9 +2,10 @@
 
 from typing import Any
 
-from flask import Flask, Request, request
+from flask import Flask, Request, current_app, request
 from flask_smorest import Blueprint
 from marshmallow import Schema
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from homerow.accounts.access import find_request_user
 from homerow.errors import ApiError
@@ -29,7 +30,15 @@ def prepare_request_body() -> None:
         find_request_user()
         db.session.commit()
     else:
-        request.get_data()
+        buffer_request_body()
+
+
+def buffer_request_body() -> None:
+    max_byte_count = current_app.config["MAX_CONTENT_LENGTH"]
+    # Werkzeug truncates a chunked body at the limit, so only a further byte shows an excess.
+    request.max_content_length = max_byte_count + 1
+    if len(request.get_data()) > max_byte_count:
+        raise RequestEntityTooLarge
 
 
 def register_request_input(app: Flask) -> None:

@@ -1,6 +1,7 @@
 import gzip
 
 import pytest
+import requests
 
 from tests.factories.content import AnnouncementFactory
 from tests.support.responses import get_error
@@ -44,6 +45,17 @@ def test_malformed_json_returns_422(client):
     response = client.post("/auth/verify", data="{", content_type="application/json")
 
     assert get_error(response) == (422, "request_malformed")
+
+
+@pytest.mark.parametrize(("byte_count", "expected_status"), [(262_144, 422), (262_145, 413)])
+def test_chunked_body_is_limited_to_256_kb(live_server, byte_count, expected_status):
+    response = requests.post(
+        f"{live_server.url}/feedback",
+        data=iter([b"{}".ljust(byte_count)]),
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert response.status_code == expected_status
 
 
 def test_body_over_256_kb_returns_413(client):
