@@ -1,5 +1,6 @@
 """gunicorn settings. The app is not preloaded, so gevent patches before psycopg is imported."""
 
+import gc
 import os
 import resource
 
@@ -40,3 +41,5 @@ def post_worker_init(worker: Worker) -> None:
     # After a syntax error under --reload, worker.wsgi is gunicorn's own error page.
     if getattr(worker.wsgi, "name", None) == "homerow" and not worker.wsgi.config["REDIS_URL"]:
         start_scheduler(worker.wsgi)
+    # Objects created at import live until exit, so garbage collections need not traverse them.
+    gc.freeze()

@@ -12,6 +12,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from homerow.accounts.access import load_user_from_request
 from homerow.config import Settings
 from homerow.console.registration import register_console
+from homerow.core.database import ENGINE_OPTIONS
 from homerow.core.mail import Mailer, send_smtp_message
 from homerow.core.openapi import create_api
 from homerow.core.rate_limits import register_rate_limits
@@ -34,18 +35,12 @@ def create_app(settings: Settings, mailer: Mailer = send_smtp_message) -> Flask:
         # Flask-Mail defaults MAIL_DEBUG to app.debug, and it prints each message with its code.
         MAIL_DEBUG=False,
         SQLALCHEMY_DATABASE_URI=make_url(settings["DATABASE_URL"]).set("postgresql+psycopg"),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_pre_ping": True,
-            "pool_size": 10,
-            "max_overflow": 0,
-            "pool_timeout": 10,
-            "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5},
-        },
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
     )
     # iOS drops the Authorization header on a redirect, so routing never redirects.
     app.url_map.strict_slashes = False
     app.url_map.merge_slashes = False
+    app.json.sort_keys = False  # type: ignore[attr-defined]
     app.session_interface = ConsoleSessionInterface()
     app.extensions["mailer"] = mailer
 

@@ -6,9 +6,12 @@ from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 
+from homerow.core.database import RequestSession
 from homerow.core.models import Base
 
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+db = SQLAlchemy(
+    metadata=Base.metadata, session_options={"class_": RequestSession, "expire_on_commit": False}
+)
 migrate = Migrate()
 mail = Mail()
 socketio = SocketIO()

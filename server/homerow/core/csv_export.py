@@ -28,6 +28,9 @@ def document_csv_response(view: Callable[..., Response]) -> Callable[..., Respon
 
 def stream_rows(statement: Executable) -> Iterator[Any]:
     """Yield the rows of statement from a server-side cursor, which opens on the first iteration."""
+    # The cursor needs a transaction, which a read request does not otherwise have.
+    db.session.close()
+    db.session.connection(execution_options={"isolation_level": "READ COMMITTED"})
     with db.session.execute(statement.execution_options(yield_per=BATCH_ROW_COUNT)) as rows:
         yield from rows
 

@@ -11,6 +11,7 @@ from limits.storage import MemoryStorage, RedisStorage
 from limits.strategies import FixedWindowRateLimiter
 
 from homerow.accounts.access import find_request_user
+from homerow.core.database import READ_METHODS
 from homerow.errors import ApiError
 
 WRITES_PER_CALLER = parse("120/minute")
@@ -48,7 +49,7 @@ def enforce_address_limit(limit: RateLimitItem, scope: str) -> None:
 
 
 def enforce_write_limits() -> None:
-    if request.method in {"GET", "HEAD", "OPTIONS"}:
+    if request.method in READ_METHODS:
         return
     user = find_request_user()
     if user and user.is_staff:
