@@ -8,7 +8,7 @@ from flask import Request, request, session
 from flask_login import current_user
 from flask_smorest import Blueprint
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.accounts.tokens import find_token_user
 from homerow.core.openapi import BEARER_SECURITY
 from homerow.core.sessions import is_console_request
@@ -26,36 +26,38 @@ def get_request_token(request: Request) -> str:
     return token.strip() if scheme.lower() == "bearer" else ""
 
 
-def load_user_from_request(request: Request) -> User | None:
+def load_user_from_request(request: Request) -> SignedInUser | None:
     token = get_request_token(request)
     return find_token_user(token) if token else None
 
 
-def find_request_user() -> User | None:
+def find_request_user() -> SignedInUser | None:
     user = current_user._get_current_object()
     return user if user.is_authenticated else None
 
 
-def get_signed_in_user() -> User:
+def get_signed_in_user() -> SignedInUser:
     user = find_request_user()
     if user is None:
         raise ApiError(401, "unauthorized", "The bearer token is missing, expired or revoked")
     return user
 
 
-def get_optional_user() -> User | None:
+def get_optional_user() -> SignedInUser | None:
     """Return None for a guest. An invalid token is a 401, so it never acts as a guest."""
     return get_signed_in_user() if "Authorization" in request.headers else None
 
 
-def get_staff_user() -> User:
+def get_staff_user() -> SignedInUser:
     user = get_signed_in_user()
     if not user.is_staff:
         raise ApiError(403, "staff_required", "The account has no staff access")
     return user
 
 
-def inject_user(view: View, get_user: Callable[[], User | None], security: list[Any]) -> View:
+def inject_user(
+    view: View, get_user: Callable[[], SignedInUser | None], security: list[Any]
+) -> View:
     @wraps(view)
     def call_view(*args: Any, **kwargs: Any) -> Any:
         return view(*args, user=get_user(), **kwargs)

@@ -1,8 +1,10 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
 from flask_login import UserMixin
 from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from homerow.core.clock import get_current_time
@@ -29,7 +31,7 @@ class Student(Base):
     programme_year: Mapped[int]
 
 
-class User(UserMixin, Record):
+class User(Record):
     __tablename__ = "users"
     __table_args__ = (CheckConstraint("email = lower(email)", name="email_lowercase"),)
 
@@ -39,10 +41,22 @@ class User(UserMixin, Record):
     student: Mapped[Student | None] = relationship(
         primaryjoin="foreign(User.email) == Student.email", viewonly=True, lazy="joined"
     )
+    student_id: AssociationProxy[str | None] = association_proxy("student", "student_id")
+    display_name: AssociationProxy[str | None] = association_proxy("student", "display_name")
+    programme_year: AssociationProxy[int | None] = association_proxy("student", "programme_year")
 
-    @property
-    def student_id(self) -> str | None:
-        return self.student.student_id if self.student else None
+
+@dataclass
+class SignedInUser(UserMixin):
+    """The values of a request's User, which cost less to load than the two ORM entities."""
+
+    id: UUID
+    email: str
+    is_staff: bool
+    created_at: datetime
+    student_id: str | None
+    display_name: str | None
+    programme_year: int | None
 
 
 class Token(Base):

@@ -2,7 +2,7 @@ from flask import current_app
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser, User
 from homerow.accounts.tokens import revoke_user_tokens
 from homerow.errors import ApiError
 from homerow.extensions import db
@@ -36,7 +36,7 @@ def revoke_staff_access(email: str) -> None:
     revoke_user_tokens(user.id)
 
 
-def revoke_colleague_access(user: User, email: str) -> None:
+def revoke_colleague_access(user: SignedInUser, email: str) -> None:
     """Revoke the access of email only if user keeps theirs, so that one staff account remains."""
     # The row locks serialise two accounts that revoke each other concurrently.
     staff_emails = db.session.scalars(

@@ -5,7 +5,7 @@ from flask_smorest import Blueprint
 from limits import parse
 
 from homerow.accounts.access import get_request_token, require_user
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.accounts.schemas import (
     CodeRequestSchema,
     CodeVerificationSchema,
@@ -55,7 +55,7 @@ def verify_code(email: str, code: str, device_id: UUID | None = None) -> Values:
 @blueprint.post("/auth/sign-out")
 @require_user
 @blueprint.response(204)
-def sign_out(user: User) -> None:
+def sign_out(user: SignedInUser) -> None:
     """Revoke the request's token"""
     revoke_token(get_request_token(request))
     db.session.commit()
@@ -64,6 +64,6 @@ def sign_out(user: User) -> None:
 @blueprint.get("/me")
 @require_user
 @blueprint.response(200, UserSchema)
-def get_account(user: User) -> User:
+def get_account(user: SignedInUser) -> SignedInUser:
     """Read the signed-in account"""
     return user

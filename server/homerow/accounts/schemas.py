@@ -10,12 +10,8 @@ class UserSchema(CamelCaseSchema):
     id = fields.UUID(required=True)
     email = fields.String(required=True)
     student_id = fields.String(required=True, allow_none=True)
-    display_name = fields.String(
-        required=True, allow_none=True, attribute="student.display_name", dump_default=None
-    )
-    programme_year = fields.Integer(
-        required=True, allow_none=True, attribute="student.programme_year", dump_default=None
-    )
+    display_name = fields.String(required=True, allow_none=True)
+    programme_year = fields.Integer(required=True, allow_none=True)
     is_staff = fields.Boolean(required=True)
     created_at = Timestamp(required=True)
 

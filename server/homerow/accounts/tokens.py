@@ -8,17 +8,19 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
 
-from homerow.accounts.models import Token, User
+from homerow.accounts.models import SignedInUser, Student, Token, User
 from homerow.core.clock import get_current_time
+from homerow.core.rows import fetch_row
 from homerow.extensions import db
 
 STUDENT_TOKEN_LIFETIME = timedelta(days=90)
 STAFF_TOKEN_LIFETIME = timedelta(hours=12)
 
-# Built once, because every signed-in request runs it.
 SELECT_TOKEN_USER = (
-    select(User)
-    .join(Token)
+    select(User.id, User.email, User.is_staff, User.created_at)
+    .add_columns(Student.student_id, Student.display_name, Student.programme_year)
+    .join_from(User, Token)
+    .outerjoin(User.student)
     .where(Token.token_hash == bindparam("token_hash"), Token.expires_at > bindparam("now"))
 )
 
@@ -35,9 +37,9 @@ def issue_token(user: User) -> str:
     return token
 
 
-def find_token_user(token: str) -> User | None:
-    parameters = {"token_hash": hash_token(token), "now": get_current_time()}
-    return db.session.scalar(SELECT_TOKEN_USER, parameters)
+def find_token_user(token: str) -> SignedInUser | None:
+    row = fetch_row(SELECT_TOKEN_USER, token_hash=hash_token(token), now=get_current_time())
+    return SignedInUser(**row) if row else None
 
 
 def list_valid_token_hashes(user_id: UUID) -> Sequence[str]:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from werkzeug.datastructures import FileStorage
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser, User
 from homerow.attachments.models import Attachment
 from homerow.attachments.storage import delete_files, delete_orphaned_files, write_file
 from homerow.attachments.validation import validate_file_size, validate_filename
@@ -19,7 +19,7 @@ MAX_UNUSED_FILE_COUNT = 100
 MAX_UNUSED_BYTES = 100 * 1024 * 1024
 
 
-def store_attachment(user: User, file: FileStorage) -> Attachment:
+def store_attachment(user: SignedInUser, file: FileStorage) -> Attachment:
     filename = validate_filename(file)
     size_bytes = validate_file_size(file)
     enforce_unused_quota(user, size_bytes)
@@ -30,7 +30,7 @@ def store_attachment(user: User, file: FileStorage) -> Attachment:
     return attachment
 
 
-def enforce_unused_quota(user: User, added_bytes: int) -> None:
+def enforce_unused_quota(user: SignedInUser, added_bytes: int) -> None:
     # The row lock serialises the account's concurrent uploads, so each counts the previous one.
     db.session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
     file_count, total_bytes = db.session.execute(
@@ -47,7 +47,7 @@ def enforce_unused_quota(user: User, added_bytes: int) -> None:
         )
 
 
-def lock_unused_attachments(user: User, attachment_ids: list[UUID]) -> Sequence[Attachment]:
+def lock_unused_attachments(user: SignedInUser, attachment_ids: list[UUID]) -> Sequence[Attachment]:
     """Return the uploads for a new message, locked against other messages and the cleanup job."""
     if not attachment_ids:
         return []

@@ -8,7 +8,7 @@ from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from homerow.accounts.access import View, require_user
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.attachments.downloads import create_download_url, get_signed_attachment
 from homerow.attachments.models import Attachment
 from homerow.attachments.operations import store_attachment
@@ -49,7 +49,7 @@ def allow_file_body(view: View) -> View:
 @blueprint.arguments(AttachmentUploadSchema, location="files", as_kwargs=True)
 @blueprint.response(201, AttachmentSchema)
 @document_errors(403)
-def upload_attachment(user: User, file: FileStorage) -> Attachment:
+def upload_attachment(user: SignedInUser, file: FileStorage) -> Attachment:
     """Upload a file of up to 10 MB, which expires unless a message uses it within 24 hours"""
     attachment = store_attachment(user, file)
     db.session.commit()
@@ -60,7 +60,7 @@ def upload_attachment(user: User, file: FileStorage) -> Attachment:
 @require_user
 @blueprint.response(200, DownloadUrlSchema)
 @document_errors(403)
-def get_download_url(user: User, id: UUID) -> Values:
+def get_download_url(user: SignedInUser, id: UUID) -> Values:
     """Get a download URL that lasts 5 minutes"""
     return {"url": create_download_url(user, id)}
 

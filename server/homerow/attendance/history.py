@@ -1,15 +1,14 @@
 """A student's attendance records and check-ins, as one list."""
 
-from collections.abc import Sequence
+from sqlalchemy import Executable, bindparam, desc, literal, null, select, union_all
 
-from sqlalchemy import Executable, RowMapping, bindparam, desc, literal, null, select, union_all
-
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.attendance.models import AttendanceRecord
 from homerow.check_ins.models import CheckIn
+from homerow.core.rows import fetch_rows
+from homerow.core.schemas import Values
 from homerow.courses.models import Course
 from homerow.events.models import Event
-from homerow.extensions import db
 
 SELECT_HISTORY: Executable = union_all(
     select(
@@ -41,6 +40,6 @@ SELECT_HISTORY: Executable = union_all(
 ).order_by(desc("recorded_at"), "id")
 
 
-def list_attendance_history(user: User) -> Sequence[RowMapping]:
+def list_attendance_history(user: SignedInUser) -> list[Values]:
     """Return the records of user's student ID, whoever sent them. An unlinked user has none."""
-    return db.session.execute(SELECT_HISTORY, {"student_id": user.student_id}).mappings().all()
+    return fetch_rows(SELECT_HISTORY, student_id=user.student_id)

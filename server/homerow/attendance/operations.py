@@ -1,15 +1,14 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm.attributes import set_committed_value
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.attendance.models import AttendanceRecord
 from homerow.core.clock import convert_to_college_time, get_current_time
+from homerow.core.rows import fetch_row
 from homerow.core.schemas import Values
 from homerow.courses.models import Course
 from homerow.errors import ApiError, InvalidFieldsError
-from homerow.extensions import db
 from homerow.submissions.operations import (
     create_idempotently,
     insert_device_submission,
@@ -20,12 +19,14 @@ from homerow.submissions.queries import get_day_start
 
 # FOR KEY SHARE blocks deletion of the course, and no other submission, until the commit.
 SELECT_COURSE = (
-    select(Course).where(Course.id == bindparam("id")).with_for_update(read=True, key_share=True)
+    select(Course.code, Course.title, Course.archived_at)
+    .where(Course.id == bindparam("id"))
+    .with_for_update(read=True, key_share=True)
 )
 
 
-def lock_course(course_id: UUID) -> Course:
-    course = db.session.scalar(SELECT_COURSE, {"id": course_id})
+def lock_course(course_id: UUID) -> Values:
+    course = fetch_row(SELECT_COURSE, id=course_id)
     if course is None:
         raise ApiError(
             422,
@@ -36,22 +37,22 @@ def lock_course(course_id: UUID) -> Course:
     return course
 
 
-def create_attendance_record(values: Values, user: User | None) -> AttendanceRecord:
-    recorded_at = values["recorded_at"]
-    course = lock_course(values["course_id"])
+def create_attendance_record(values: Values, user: SignedInUser | None) -> Values:
+    course_id, recorded_at = values["course_id"], values["recorded_at"]
+    course = lock_course(course_id)
     validate_recorded_at(recorded_at)
     # A submission that was queued while the course was still listed is accepted.
-    if course.archived_at and course.archived_at <= recorded_at:
-        message = f"courseId={course.id} was archived before recordedAt={recorded_at.isoformat()}"
+    if course["archived_at"] and course["archived_at"] <= recorded_at:
+        message = f"courseId={course_id} was archived before recordedAt={recorded_at.isoformat()}"
         raise ApiError(422, "course_archived", message)
 
     values = values | {"session_date": convert_to_college_time(recorded_at).date()}
-    record = insert_device_submission(AttendanceRecord, values, user)
-    set_committed_value(record, "course", course)
-    return record
+    return insert_device_submission(AttendanceRecord, values, user) | {"course": course}
 
 
-def record_attendance(values: Values, user: User | None) -> tuple[AttendanceRecord, bool]:
+def record_attendance(
+    values: Values, user: SignedInUser | None
+) -> tuple[Values | AttendanceRecord, bool]:
     """Store a device's submission. Return its record, and whether the record is new."""
     return create_idempotently(
         AttendanceRecord, values, lambda: create_attendance_record(values, user)

@@ -3,7 +3,7 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from homerow.accounts.access import allow_guest, require_user
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.attendance.history import list_attendance_history
 from homerow.attendance.models import AttendanceRecord
 from homerow.attendance.operations import record_attendance
@@ -29,8 +29,8 @@ blueprint = Blueprint("attendance", __name__)
 )
 @document_errors(409)
 def submit_attendance(
-    values: Values, user: User | None, device_id: UUID
-) -> tuple[AttendanceRecord, int]:
+    values: Values, user: SignedInUser | None, device_id: UUID
+) -> tuple[Values | AttendanceRecord, int]:
     """Record attendance for the day of recordedAt"""
     record, is_new = record_attendance(values, user)
     db.session.commit()
@@ -40,6 +40,6 @@ def submit_attendance(
 @blueprint.get("/me/attendance")
 @require_user
 @blueprint.response(200, create_list_schema(AttendanceHistoryItemSchema))
-def list_own_attendance(user: User) -> Values:
+def list_own_attendance(user: SignedInUser) -> Values:
     """List the student's attendance records and check-ins, newest first"""
     return {"items": list_attendance_history(user)}

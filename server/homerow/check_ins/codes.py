@@ -8,22 +8,23 @@ from limits import parse
 from sqlalchemy import bindparam, select
 
 from homerow.core.rate_limits import enforce_rate_limit
+from homerow.core.rows import fetch_row
+from homerow.core.schemas import Values
 from homerow.errors import ApiError
 from homerow.events.models import Event, generate_check_in_code
-from homerow.extensions import db
 
 WRONG_CODES_PER_DEVICE = parse("10/minute")
 
 # FOR KEY SHARE blocks deletion of the event, and no other check-in, until the commit.
 SELECT_EVENT_BY_CODE = (
-    select(Event)
+    select(Event.title, Event.venue, Event.check_in_opens_at, Event.check_in_closes_at)
     .where(Event.id == bindparam("id"), Event.check_in_code == bindparam("code"))
     .with_for_update(read=True, key_share=True)
 )
 
 
-def verify_check_in_code(event_id: UUID, code: str, device_id: UUID) -> Event:
-    event = db.session.scalar(SELECT_EVENT_BY_CODE, {"id": event_id, "code": code})
+def verify_check_in_code(event_id: UUID, code: str, device_id: UUID) -> Values:
+    event = fetch_row(SELECT_EVENT_BY_CODE, id=event_id, code=code)
     # Enforced after the query, so that concurrent guesses cannot all pass before one is counted.
     enforce_rate_limit(
         WRONG_CODES_PER_DEVICE, "wrong_check_in_codes", str(device_id), cost=0 if event else 1

@@ -2,9 +2,8 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm.attributes import set_committed_value
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.check_ins.codes import verify_check_in_code
 from homerow.check_ins.models import CheckIn
 from homerow.core.clock import get_current_time
@@ -20,25 +19,26 @@ from homerow.submissions.operations import (
 )
 
 
-def validate_check_in_window(event: Event, recorded_at: datetime) -> None:
-    if recorded_at < event.check_in_opens_at:
-        message = f"recordedAt is before checkInOpensAt={event.check_in_opens_at.isoformat()}"
+def validate_check_in_window(event: Values, recorded_at: datetime) -> None:
+    opens_at, closes_at = event["check_in_opens_at"], event["check_in_closes_at"]
+    if recorded_at < opens_at:
+        message = f"recordedAt is before checkInOpensAt={opens_at.isoformat()}"
         raise ApiError(403, "check_in_not_open", message)
-    if recorded_at > event.check_in_closes_at:
-        message = f"recordedAt is after checkInClosesAt={event.check_in_closes_at.isoformat()}"
+    if recorded_at > closes_at:
+        message = f"recordedAt is after checkInClosesAt={closes_at.isoformat()}"
         raise ApiError(403, "check_in_closed", message)
 
 
-def create_check_in(values: Values, user: User | None, device_id: UUID) -> CheckIn:
+def create_check_in(values: Values, user: SignedInUser | None, device_id: UUID) -> Values:
     event = verify_check_in_code(values["event_id"], values["check_in_code"], device_id)
     validate_recorded_at(values["recorded_at"])
     validate_check_in_window(event, values["recorded_at"])
-    check_in = insert_device_submission(CheckIn, values, user)
-    set_committed_value(check_in, "event", event)
-    return check_in
+    return insert_device_submission(CheckIn, values, user) | {"event": event}
 
 
-def record_check_in(values: Values, user: User | None, device_id: UUID) -> tuple[CheckIn, bool]:
+def record_check_in(
+    values: Values, user: SignedInUser | None, device_id: UUID
+) -> tuple[Values | CheckIn, bool]:
     """Store a device's submission. Return its record, and whether the record is new."""
     return create_idempotently(CheckIn, values, lambda: create_check_in(values, user, device_id))
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from homerow.accounts.access import allow_guest
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.check_ins.models import CheckIn
 from homerow.check_ins.operations import record_check_in
 from homerow.check_ins.schemas import CheckInRequestSchema, CheckInSchema
@@ -21,7 +21,9 @@ blueprint = Blueprint("check_ins", __name__)
 @blueprint.response(201, CheckInSchema)
 @blueprint.alt_response(200, schema=CheckInSchema, description="A repeated request", success=True)
 @document_errors(403, 409)
-def submit_check_in(values: Values, user: User | None, device_id: UUID) -> tuple[CheckIn, int]:
+def submit_check_in(
+    values: Values, user: SignedInUser | None, device_id: UUID
+) -> tuple[Values | CheckIn, int]:
     """Check in to an event whose window was open at recordedAt"""
     check_in, is_new = record_check_in(values, user, device_id)
     db.session.commit()

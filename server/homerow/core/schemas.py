@@ -93,6 +93,12 @@ class CamelCaseSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        # The default accessor adds two calls for each field of each row of a list.
+        if type(obj) is dict and attr in obj:
+            return obj[attr]
+        return super().get_attribute(obj, attr, default)
+
 
 class RecordSchema(CamelCaseSchema):
     """A record with a server-generated id. A fetched record is valid input for a replacement."""

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.core.clock import convert_to_college_time, get_current_time
 from homerow.core.pagination import Page, select_page
 from homerow.core.records import get_record, save_record
@@ -23,7 +23,7 @@ def truncate_to_college_day(timestamp: datetime) -> datetime:
     return datetime.combine(college_time.date(), time.min, college_time.tzinfo)
 
 
-def submit_feedback(values: Values, user: User | None) -> tuple[Feedback, bool]:
+def submit_feedback(values: Values, user: SignedInUser | None) -> tuple[Feedback, bool]:
     """Return the stored feedback, and whether this call created it."""
     now = get_current_time()
     created_at = truncate_to_college_day(now) if values["anonymous"] else now

@@ -6,6 +6,7 @@ from datetime import datetime
 from sqlalchemy import Executable, and_, bindparam, join, select
 
 from homerow.core.clock import get_current_time
+from homerow.core.rows import fetch_rows
 from homerow.core.schemas import Values
 from homerow.extensions import db
 from homerow.grades.constants import ProgressStatus
@@ -64,8 +65,7 @@ SELECT_PROGRESS = (
 def select_student_rows(statement: Executable, student_id: str | None) -> list[Values]:
     if student_id is None:
         return []
-    rows = db.session.execute(statement, {"student_id": student_id, "now": get_current_time()})
-    return [row._asdict() for row in rows]
+    return fetch_rows(statement, student_id=student_id, now=get_current_time())
 
 
 def get_grades(student_id: str | None) -> Values:

@@ -39,8 +39,8 @@ def remove_preferences(device_id: UUID) -> None:
 
 
 @blueprint.get("/notifications")
-@blueprint.arguments(DeviceHeaderSchema, location="headers", as_kwargs=True)
-@blueprint.arguments(NotificationFeedQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(DeviceHeaderSchema(), location="headers", as_kwargs=True)
+@blueprint.arguments(NotificationFeedQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, NotificationFeedSchema)
 def list_notifications(device_id: UUID, cursor: str) -> Values:
     """List the entries after cursor in the device's categories, oldest first"""

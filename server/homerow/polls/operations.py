@@ -4,10 +4,23 @@ from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import DateTime, and_, bindparam, exists, func, select
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    DateTime,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from homerow.core.clock import get_current_time
 from homerow.core.records import save_record
+from homerow.core.rows import fetch_rows
 from homerow.core.schemas import Values
 from homerow.errors import ApiError, InvalidFieldsError
 from homerow.extensions import db
@@ -18,27 +31,25 @@ CLOSED_POLL_LISTING_PERIOD = timedelta(days=30)
 NOW = bindparam("now", type_=DateTime(timezone=True))
 IS_POLL_LISTED = and_(Poll.opens_at <= NOW, Poll.closes_at >= NOW - CLOSED_POLL_LISTING_PERIOD)
 
-SELECT_RESULTS = (
-    select(
-        PollOption.poll_id,
-        PollOption.id,
-        PollOption.label,
-        select(func.count()).where(Vote.option_id == PollOption.id).scalar_subquery(),
-    )
-    .where(PollOption.poll_id.in_(bindparam("poll_ids")))
-    .order_by(PollOption.position)
+VOTE_COUNT = select(func.count()).where(Vote.option_id == PollOption.id).scalar_subquery()
+OPTION_RESULT = func.json_build_object(
+    "option_id", PollOption.id, "label", PollOption.label, "vote_count", VOTE_COUNT
+)
+# The vote count of each option in display order, as a column of any statement that selects Poll.
+POLL_RESULTS = (
+    select(func.json_agg(aggregate_order_by(OPTION_RESULT, PollOption.position), type_=JSON))
+    .where(PollOption.poll_id == Poll.id)
+    .label("results")
+)
+SELECT_RESULTS = select(Poll.id, POLL_RESULTS).where(
+    Poll.id == any_(bindparam("poll_ids", type_=ARRAY(Uuid)))
 )
 
 
 def count_votes(poll_ids: list[UUID]) -> dict[UUID, list[Values]]:
-    """Return, by poll ID, the vote count of each option in display order."""
-    results_by_poll_id = defaultdict(list)
-    rows = db.session.execute(SELECT_RESULTS, {"poll_ids": poll_ids})
-    for poll_id, option_id, label, vote_count in rows:
-        results_by_poll_id[poll_id].append(
-            {"option_id": option_id, "label": label, "vote_count": vote_count}
-        )
-    return results_by_poll_id
+    """Return POLL_RESULTS by poll ID. A poll that has been deleted has an empty list."""
+    rows = fetch_rows(SELECT_RESULTS, poll_ids=poll_ids)
+    return defaultdict(list, {row["id"]: row["results"] for row in rows})
 
 
 def get_poll_results(poll_id: UUID) -> list[Values]:

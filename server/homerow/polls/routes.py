@@ -3,7 +3,7 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from homerow.accounts.access import allow_guest
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.core.openapi import document_errors
 from homerow.core.responses import cache_public_response
 from homerow.core.schemas import DeviceHeaderSchema, Values, create_list_schema
@@ -29,7 +29,7 @@ def list_polls() -> Values:
 @blueprint.arguments(VoteRequestSchema(), as_kwargs=True)
 @blueprint.response(201, VoteSchema)
 @document_errors(403, 409)
-def create_vote(id: UUID, option_id: UUID, device_id: UUID, user: User | None) -> Values:
+def create_vote(id: UUID, option_id: UUID, device_id: UUID, user: SignedInUser | None) -> Values:
     """Cast the caller's one final vote"""
     vote = cast_vote(id, option_id, device_id, user)
     db.session.commit()
@@ -40,6 +40,6 @@ def create_vote(id: UUID, option_id: UUID, device_id: UUID, user: User | None) -
 @allow_guest
 @blueprint.arguments(DeviceHeaderSchema(), location="headers", as_kwargs=True)
 @blueprint.response(200, create_list_schema(VoteSchema))
-def list_votes(device_id: UUID, user: User | None) -> Values:
+def list_votes(device_id: UUID, user: SignedInUser | None) -> Values:
     """List the caller's votes in the listed polls, with the results"""
     return {"items": list_caller_votes(device_id, user)}

@@ -6,14 +6,14 @@ from uuid import UUID
 from sqlalchemy import Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.core.clock import get_current_time
 from homerow.core.records import get_record
+from homerow.core.rows import fetch_row, fetch_rows
 from homerow.core.schemas import Values
 from homerow.errors import ApiError, InvalidFieldsError
-from homerow.extensions import db
 from homerow.polls.models import Poll, PollOption, Vote
-from homerow.polls.operations import IS_POLL_LISTED, NOW, count_votes, get_poll_results
+from homerow.polls.operations import IS_POLL_LISTED, NOW, POLL_RESULTS, get_poll_results
 
 DEVICE_ID = bindparam("device_id", type_=Uuid())
 USER_ID = bindparam("user_id", type_=Uuid())
@@ -45,7 +45,7 @@ INSERT_VOTE = (
 )
 
 SELECT_CALLER_VOTES = (
-    select(Vote.poll_id, Vote.option_id, Vote.answered_at)
+    select(Vote.poll_id, Vote.option_id, Vote.answered_at, POLL_RESULTS)
     .join(Poll, Poll.id == Vote.poll_id)
     .where(IS_POLL_LISTED)
     .where(or_(Vote.user_id == USER_ID, and_(IS_FIRST_DEVICE_VOTE, Vote.user_id.is_(None))))
@@ -54,16 +54,15 @@ SELECT_CALLER_VOTES = (
 )
 
 
-def cast_vote(poll_id: UUID, option_id: UUID, device_id: UUID, user: User | None) -> Values:
+def cast_vote(poll_id: UUID, option_id: UUID, device_id: UUID, user: SignedInUser | None) -> Values:
     now = get_current_time()
     choice = {"poll_id": poll_id, "option_id": option_id}
     parameters = {**choice, "device_id": device_id, "user_id": user and user.id, "now": now}
-    connection = db.session.connection()
-    if not connection.scalar(INSERT_VOTE, parameters):
+    if not fetch_row(INSERT_VOTE, **parameters):
         validate_choice(get_record(Poll, poll_id), option_id, now)
         # The conflict may be with another account's concurrent vote on this device, which only a
         # new statement can see.
-        if not connection.scalar(INSERT_VOTE, parameters):
+        if not fetch_row(INSERT_VOTE, **parameters):
             raise ApiError(
                 409, "vote_duplicate", f"The account or device has voted in pollId={poll_id}"
             )
@@ -79,9 +78,7 @@ def validate_choice(poll: Poll, option_id: UUID, now: datetime) -> None:
         raise InvalidFieldsError({"optionId": ["Not an option of this poll."]})
 
 
-def list_caller_votes(device_id: UUID, user: User | None) -> list[Values]:
+def list_caller_votes(device_id: UUID, user: SignedInUser | None) -> list[Values]:
     """Return, for each listed poll, the vote of user or else the guest vote of device_id."""
     parameters = {"device_id": device_id, "user_id": user and user.id, "now": get_current_time()}
-    votes = db.session.execute(SELECT_CALLER_VOTES, parameters).mappings().all()
-    results_by_poll_id = count_votes([vote["poll_id"] for vote in votes])
-    return [{**vote, "results": results_by_poll_id[vote["poll_id"]]} for vote in votes]
+    return fetch_rows(SELECT_CALLER_VOTES, **parameters)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from homerow.accounts.models import KnownDevice, User
+from homerow.accounts.models import KnownDevice, SignedInUser, User
 from homerow.accounts.tokens import revoke_user_tokens
 from homerow.attachments.storage import delete_files
 from homerow.errors import ApiError
@@ -13,7 +13,7 @@ from homerow.tasks.operations import delete_personal_tasks
 from homerow.tickets.operations import delete_user_tickets
 
 
-def delete_user_data(user: User, request_device_id: UUID | None = None) -> None:
+def delete_user_data(user: User | SignedInUser, request_device_id: UUID | None = None) -> None:
     """Delete what templates/privacy.html promises: the rows, a commit, and then the files."""
     revoke_user_tokens(user.id)
     delete_personal_tasks(user.id)

@@ -4,7 +4,7 @@ from flask import Response, render_template
 from flask_smorest import Blueprint
 
 from homerow.accounts.access import require_user
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.accounts.schemas import OptionalDeviceHeaderSchema
 from homerow.core.responses import cache_public_response
 from homerow.privacy.operations import delete_user_data
@@ -24,6 +24,6 @@ def get_privacy_page() -> Response:
 @require_user
 @blueprint.arguments(OptionalDeviceHeaderSchema, location="headers", as_kwargs=True)
 @blueprint.response(204)
-def delete_own_data(user: User, device_id: UUID | None = None) -> None:
+def delete_own_data(user: SignedInUser, device_id: UUID | None = None) -> None:
     """Delete personal tasks, tickets, files, preferences and tokens, and anonymise feedback"""
     delete_user_data(user, device_id)

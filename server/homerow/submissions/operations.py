@@ -8,8 +8,10 @@ from typing import TypeVar
 from sqlalchemy import Executable, select
 from sqlalchemy.dialects.postgresql import insert
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.core.clock import get_current_time
+from homerow.core.records import get_record
+from homerow.core.rows import fetch_row
 from homerow.core.schemas import Values
 from homerow.errors import ApiError
 from homerow.extensions import db
@@ -35,8 +37,8 @@ def validate_recorded_at(recorded_at: datetime) -> None:
 
 
 def create_idempotently(
-    model: type[SubmissionT], values: Values, create_record: Callable[[], SubmissionT]
-) -> tuple[SubmissionT, bool]:
+    model: type[SubmissionT], values: Values, create_record: Callable[[], Values]
+) -> tuple[Values | SubmissionT, bool]:
     """Return the record, and whether it is new.
 
     A retry returns the stored record whichever rule now refuses it, because the clock, the course
@@ -52,27 +54,26 @@ def create_idempotently(
 
 
 def insert_device_submission(
-    model: type[SubmissionT], values: Values, user: User | None
-) -> SubmissionT:
+    model: type[Submission], values: Values, user: SignedInUser | None
+) -> Values:
     is_verified = user is not None and user.student_id == values["student_id"]
     return insert_submission(model, values | {"user_id": user and user.id, "verified": is_verified})
 
 
 def insert_staff_submission(model: type[SubmissionT], values: Values) -> SubmissionT:
-    return insert_submission(model, values | {"added_by_staff": True, "verified": False})
+    row = insert_submission(model, values | {"added_by_staff": True, "verified": False})
+    return get_record(model, row["id"])
 
 
 @cache
 def build_insert_statement(model: type[Submission]) -> Executable:
-    statement = insert(model).on_conflict_do_nothing().returning(model)
-    # The default strategy prepares a bulk insert on every call, which one row does not need.
-    return statement.execution_options(dml_strategy="orm")
+    return insert(model).on_conflict_do_nothing().returning(model.id)
 
 
-def insert_submission(model: type[SubmissionT], values: Values) -> SubmissionT:
+def insert_submission(model: type[Submission], values: Values) -> Values:
     parameters = values | {"received_at": get_current_time()}
-    if record := db.session.scalar(build_insert_statement(model), parameters):
-        return record
+    if row := fetch_row(build_insert_statement(model), **parameters):
+        return parameters | row
 
     unique_values = {name: values[name] for name in model.UNIQUE_COLUMN_NAMES}
     duplicate = db.session.scalar(select(model).filter_by(**unique_values))

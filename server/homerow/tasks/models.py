@@ -15,6 +15,10 @@ class TaskSource(StrEnum):
     PERSONAL = "personal"
 
 
+def get_task_source(student_id: str | None) -> TaskSource:
+    return TaskSource.ASSIGNED if student_id else TaskSource.PERSONAL
+
+
 class Task(Record):
     """A personal task belongs to user_id, and an assigned task to student_id."""
 
@@ -45,7 +49,7 @@ class Task(Record):
 
     @property
     def source(self) -> TaskSource:
-        return TaskSource.ASSIGNED if self.student_id else TaskSource.PERSONAL
+        return get_task_source(self.student_id)
 
 
 class TaskAssignment(Record):

@@ -1,17 +1,17 @@
 """A student's tasks, synchronised between devices by last write wins."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.core.clock import get_current_time
+from homerow.core.rows import fetch_rows
 from homerow.core.schemas import Values
 from homerow.errors import ApiError
 from homerow.extensions import db
-from homerow.tasks.models import Task, TaskSource
+from homerow.tasks.models import Task, TaskSource, get_task_source
 
 PERSONAL_ONLY_FIELDS = ("title", "notes", "due_at", "deleted")
 EDIT_PARAMETERS: Values = {
@@ -36,12 +36,12 @@ UPSERT_PERSONAL_TASK = select(Task).from_statement(
 )
 
 
-def list_tasks(user: User) -> Sequence[Task]:
-    parameters = {"user_id": user.id, "student_id": user.student_id}
-    return db.session.scalars(SELECT_TASKS, parameters).all()
+def list_tasks(user: SignedInUser) -> list[Values]:
+    tasks = fetch_rows(SELECT_TASKS, user_id=user.id, student_id=user.student_id)
+    return [task | {"source": get_task_source(task["student_id"])} for task in tasks]
 
 
-def apply_task_edit(user: User, task_id: UUID, values: Values) -> Task:
+def apply_task_edit(user: SignedInUser, task_id: UUID, values: Values) -> Task:
     """Create or update the task, and return the winning version. The stored one wins a tie."""
     edit = values | {
         "notes": values["notes"] or None,

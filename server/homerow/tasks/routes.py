@@ -3,7 +3,7 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from homerow.accounts.access import require_user
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.core.openapi import document_errors
 from homerow.core.schemas import Values, create_list_schema
 from homerow.extensions import db
@@ -17,7 +17,7 @@ blueprint = Blueprint("tasks", __name__)
 @blueprint.get("/me/tasks")
 @require_user
 @blueprint.response(200, create_list_schema(TaskSchema))
-def list_own_tasks(user: User) -> Values:
+def list_own_tasks(user: SignedInUser) -> Values:
     """List the account's personal and assigned tasks by due date, without tombstones"""
     return {"items": list_tasks(user)}
 
@@ -27,7 +27,7 @@ def list_own_tasks(user: User) -> Values:
 @blueprint.arguments(TaskEditSchema)
 @blueprint.response(200, TaskSchema)
 @document_errors(403)
-def put_task(values: Values, user: User, id: UUID) -> Task:
+def put_task(values: Values, user: SignedInUser, id: UUID) -> Task:
     """Create, edit or delete a task, and return the version with the later updatedAt"""
     task = apply_task_edit(user, id, values)
     db.session.commit()

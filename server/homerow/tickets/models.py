@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser, User
 from homerow.attachments.models import Attachment
 from homerow.core.models import Record
 
@@ -53,5 +53,5 @@ class Ticket(Record):
         order_by=(TicketMessage.sent_at, TicketMessage.id), viewonly=True
     )
 
-    def is_readable_by(self, user: User) -> bool:
+    def is_readable_by(self, user: SignedInUser) -> bool:
         return user.is_staff or user.id == self.user_id

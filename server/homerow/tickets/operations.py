@@ -7,12 +7,13 @@ from sqlalchemy import bindparam, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.attachments.models import Attachment
 from homerow.attachments.operations import lock_unused_attachments
 from homerow.core.clock import get_current_time
 from homerow.core.pagination import Page, select_page
 from homerow.core.records import RecordNotFoundError, get_record
+from homerow.core.rows import fetch_rows
 from homerow.core.schemas import Values
 from homerow.errors import ApiError
 from homerow.extensions import db
@@ -23,6 +24,11 @@ SELECT_USER_TICKETS = (
     .where(Ticket.user_id == bindparam("user_id"))
     .order_by(Ticket.last_message_at.desc(), Ticket.id)
 )
+SELECT_TICKET = (
+    select(Ticket).where(Ticket.id == bindparam("id")).execution_options(populate_existing=True)
+)
+SELECT_TICKET_FOR_UPDATE = SELECT_TICKET.with_for_update()
+SELECT_TICKET_WITH_MESSAGES = SELECT_TICKET.options(joinedload(Ticket.messages))
 
 
 class TicketChange(NamedTuple):
@@ -38,8 +44,8 @@ class IdConflictError(ApiError):
         super().__init__(409, "id_conflict", f"id={record_id} is stored with other content")
 
 
-def list_user_tickets(user_id: UUID) -> Sequence[Ticket]:
-    return db.session.scalars(SELECT_USER_TICKETS, {"user_id": user_id}).all()
+def list_user_tickets(user_id: UUID) -> list[Values]:
+    return fetch_rows(SELECT_USER_TICKETS, user_id=user_id)
 
 
 def list_all_tickets(status: TicketStatus | None, cursor: str | None) -> Page:
@@ -49,8 +55,9 @@ def list_all_tickets(status: TicketStatus | None, cursor: str | None) -> Page:
     return select_page(statement, [Ticket.last_message_at, Ticket.id], cursor)
 
 
-def get_ticket(user: User, ticket_id: UUID, *, for_update: bool = False) -> Ticket:
-    ticket = db.session.get(Ticket, ticket_id, with_for_update=for_update, populate_existing=True)
+def get_ticket(user: SignedInUser, ticket_id: UUID, *, for_update: bool = False) -> Ticket:
+    statement = SELECT_TICKET_FOR_UPDATE if for_update else SELECT_TICKET_WITH_MESSAGES
+    ticket = db.session.scalars(statement, {"id": ticket_id}).unique().one_or_none()
     if ticket is None:
         raise RecordNotFoundError(Ticket, ticket_id)
     if not ticket.is_readable_by(user):
@@ -58,7 +65,7 @@ def get_ticket(user: User, ticket_id: UUID, *, for_update: bool = False) -> Tick
     return ticket
 
 
-def create_ticket(user: User, values: Values) -> TicketChange:
+def create_ticket(user: SignedInUser, values: Values) -> TicketChange:
     """Create a ticket and its first message, which share values["id"]."""
     now = get_current_time()
     ticket = db.session.scalar(
@@ -73,13 +80,15 @@ def create_ticket(user: User, values: Values) -> TicketChange:
     return store_message(user, ticket, values, now)
 
 
-def reply_to_ticket(user: User, ticket_id: UUID, values: Values) -> TicketChange:
+def reply_to_ticket(user: SignedInUser, ticket_id: UUID, values: Values) -> TicketChange:
     # The row lock orders concurrent replies, so the status follows the last message.
     ticket = get_ticket(user, ticket_id, for_update=True)
     return store_message(user, ticket, values, get_current_time())
 
 
-def store_message(user: User, ticket: Ticket, values: Values, sent_at: datetime) -> TicketChange:
+def store_message(
+    user: SignedInUser, ticket: Ticket, values: Values, sent_at: datetime
+) -> TicketChange:
     author = MessageAuthor.STUDENT if user.id == ticket.user_id else MessageAuthor.STAFF
     content = {"ticket_id": ticket.id, "author": author, "body": values["body"]}
     inserted_id = db.session.scalar(
@@ -116,14 +125,14 @@ def update_ticket_state(ticket: Ticket, new_message: TicketMessage) -> None:
         ticket.status = TicketStatus.ANSWERED
 
 
-def close_ticket(user: User, ticket_id: UUID) -> TicketChange:
+def close_ticket(user: SignedInUser, ticket_id: UUID) -> TicketChange:
     ticket = get_ticket(user, ticket_id, for_update=True)
     is_new = ticket.status is not TicketStatus.CLOSED
     ticket.status = TicketStatus.CLOSED
     return TicketChange(ticket, is_new)
 
 
-def mark_ticket_read(user: User, ticket_id: UUID) -> TicketChange:
+def mark_ticket_read(user: SignedInUser, ticket_id: UUID) -> TicketChange:
     """has_unread_reply describes the owner, so a call by staff changes nothing."""
     ticket = get_ticket(user, ticket_id, for_update=True)
     is_new = ticket.has_unread_reply and user.id == ticket.user_id

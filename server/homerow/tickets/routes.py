@@ -3,7 +3,7 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from homerow.accounts.access import require_user
-from homerow.accounts.models import User
+from homerow.accounts.models import SignedInUser
 from homerow.core.openapi import document_errors
 from homerow.core.schemas import Values, create_list_schema
 from homerow.extensions import db
@@ -33,7 +33,7 @@ blueprint = Blueprint("tickets", __name__)
 @blueprint.get("/me/tickets")
 @require_user
 @blueprint.response(200, create_list_schema(TicketSchema))
-def list_own_tickets(user: User) -> Values:
+def list_own_tickets(user: SignedInUser) -> Values:
     """List the account's tickets, latest message first"""
     return {"items": list_user_tickets(user.id)}
 
@@ -44,7 +44,7 @@ def list_own_tickets(user: User) -> Values:
 @blueprint.response(201, TicketThreadSchema)
 @blueprint.alt_response(200, schema=TicketThreadSchema, description=REPEAT_DESCRIPTION)
 @document_errors(403, 409)
-def post_ticket(values: Values, user: User) -> tuple[Ticket, int]:
+def post_ticket(values: Values, user: SignedInUser) -> tuple[Ticket, int]:
     """Create a ticket with its first message"""
     change = create_ticket(user, values)
     db.session.commit()
@@ -56,7 +56,7 @@ def post_ticket(values: Values, user: User) -> tuple[Ticket, int]:
 @require_user
 @blueprint.response(200, TicketThreadSchema)
 @document_errors(403)
-def read_ticket(user: User, id: UUID) -> Ticket:
+def read_ticket(user: SignedInUser, id: UUID) -> Ticket:
     """Read a ticket and its messages, oldest first"""
     return get_ticket(user, id)
 
@@ -67,7 +67,7 @@ def read_ticket(user: User, id: UUID) -> Ticket:
 @blueprint.response(201, TicketMessageSchema)
 @blueprint.alt_response(200, schema=TicketMessageSchema, description=REPEAT_DESCRIPTION)
 @document_errors(403, 409)
-def post_message(values: Values, user: User, id: UUID) -> tuple[TicketMessage | None, int]:
+def post_message(values: Values, user: SignedInUser, id: UUID) -> tuple[TicketMessage | None, int]:
     """Reply to a ticket, as its owner or as staff"""
     change = reply_to_ticket(user, id, values)
     db.session.commit()
@@ -79,7 +79,7 @@ def post_message(values: Values, user: User, id: UUID) -> tuple[TicketMessage | 
 @require_user
 @blueprint.response(200, TicketThreadSchema)
 @document_errors(403)
-def post_closure(user: User, id: UUID) -> Ticket:
+def post_closure(user: SignedInUser, id: UUID) -> Ticket:
     """Close a ticket. A reply from its owner reopens it"""
     change = close_ticket(user, id)
     db.session.commit()
@@ -91,7 +91,7 @@ def post_closure(user: User, id: UUID) -> Ticket:
 @require_user
 @blueprint.response(204)
 @document_errors(403)
-def post_read_receipt(user: User, id: UUID) -> None:
+def post_read_receipt(user: SignedInUser, id: UUID) -> None:
     """Clear hasUnreadReply, if the caller owns the ticket"""
     change = mark_ticket_read(user, id)
     db.session.commit()
