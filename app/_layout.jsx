@@ -6,8 +6,8 @@ import { useEffect } from "react";
 
 import BackgroundSync from "@/components/root/BackgroundSync";
 import ClockProvider from "@/components/root/ClockProvider";
+import NavigationTheme from "@/components/root/NavigationTheme";
 import ToastHost from "@/components/root/ToastHost";
-import { useColors } from "@/hooks/useColors";
 import { useStartup } from "@/hooks/useStartup";
 import { queryClient } from "@/services/queryClient";
 
@@ -19,7 +19,6 @@ export const unstable_settings = { anchor: "(drawer)" };
 SplashScreen.preventAutoHideAsync();
 
 const AppNavigator = () => {
-  const colors = useColors();
   const isReady = useStartup();
 
   useEffect(() => {
@@ -31,12 +30,9 @@ const AppNavigator = () => {
     <QueryClientProvider client={queryClient}>
       <ClockProvider>
         <StatusBar style="light" />
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        />
+        <NavigationTheme>
+          <Stack screenOptions={{ headerShown: false }} />
+        </NavigationTheme>
         <BackgroundSync />
         <ToastHost />
       </ClockProvider>

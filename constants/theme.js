@@ -74,6 +74,12 @@ export const OUTLINE_WIDTH = 2;
 export const KEYCAP_EDGE_WIDTH = 4;
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.6;
+export const DISABLED_OPACITY = 0.5;
+export const FOCUS_RING_STYLE = {
+  outlineWidth: 3,
+  outlineStyle: "solid",
+  outlineColor: BRAND_COLORS.accent,
+};
 // The font scale limit for text in a fixed-size shape, and for headings that are already large.
 export const COMPACT_FONT_SCALE = 1.3;
 

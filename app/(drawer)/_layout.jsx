@@ -15,7 +15,6 @@ const DrawerNavigator = () => {
         drawerType: "front",
         drawerStyle: {
           width: Math.min(312, width - 48),
-          backgroundColor: colors.background,
           borderTopRightRadius: 0,
           borderBottomRightRadius: 0,
         },

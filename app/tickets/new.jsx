@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useRef, useState } from "react";
+import { Keyboard } from "react-native";
 
 import SignInGate from "@/components/account/SignInGate";
 import Screen from "@/components/navigation/Screen";
@@ -39,7 +40,10 @@ const NewTicketScreen = () => {
     setShowsValidation(Boolean(subjectError || bodyError || attachmentsError));
     if (subjectError) subjectRef.current.focus();
     else if (bodyError) bodyRef.current.focus();
-    else if (!attachmentsError) creation.mutate(subject.trim(), { onSuccess: openCreatedTicket });
+    else if (!attachmentsError) {
+      Keyboard.dismiss();
+      creation.mutate(subject.trim(), { onSuccess: openCreatedTicket });
+    }
   };
 
   const footer = (

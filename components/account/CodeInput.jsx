@@ -1,16 +1,22 @@
+import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
-import { BRAND_COLORS, KEYCAP_EDGE_WIDTH, RADII, SPACING } from "@/constants/theme";
+import FieldError from "@/components/ui/FieldError";
+import { FOCUS_RING_STYLE, KEYCAP_EDGE_WIDTH, RADII, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { useVisibleFieldRef } from "@/hooks/useFieldScrolling";
 
 export const CODE_LENGTH = 6;
+const BOX_HEIGHT = 62;
 
 /** One TextInput, so that paste and autofill work, drawn as six boxes. */
-const CodeInput = ({ value, onChange }) => {
+const CodeInput = ({ value, error, onChange }) => {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useVisibleFieldRef({ isFocused, error });
   return (
-    <View>
+    <View ref={fieldRef} style={styles.field}>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
@@ -18,7 +24,7 @@ const CodeInput = ({ value, onChange }) => {
             style={[
               styles.box,
               { backgroundColor: colors.cream, borderColor: colors.accent },
-              index === value.length && styles.activeBox,
+              isFocused && index === value.length && FOCUS_RING_STYLE,
             ]}
           >
             <AppText variant="detailTitle" color="navy">
@@ -31,12 +37,15 @@ const CodeInput = ({ value, onChange }) => {
         aria-label="6-digit code"
         value={value}
         onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, CODE_LENGTH))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoComplete="one-time-code"
         inputMode="numeric"
         autoFocus
         caretHidden
         style={styles.input}
       />
+      <FieldError message={error} color="dangerOnAppBar" />
     </View>
   );
 };
@@ -44,16 +53,21 @@ const CodeInput = ({ value, onChange }) => {
 export default CodeInput;
 
 const styles = StyleSheet.create({
+  field: { gap: SPACING.md },
   boxes: { flexDirection: "row", gap: SPACING.sm },
   box: {
     flex: 1,
-    height: 62,
+    height: BOX_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     borderBottomWidth: KEYCAP_EDGE_WIDTH,
     borderRadius: RADII.field,
   },
-  activeBox: { outlineWidth: 3, outlineStyle: "solid", outlineColor: BRAND_COLORS.accent },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { ...StyleSheet.absoluteFillObject, color: "transparent", opacity: 0.02 },
+  input: {
+    ...StyleSheet.absoluteFillObject,
+    height: BOX_HEIGHT,
+    color: "transparent",
+    opacity: 0.02,
+  },
 });

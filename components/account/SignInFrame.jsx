@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
@@ -12,18 +11,9 @@ import { useColors } from "@/hooks/useColors";
 /** The navy screen of both sign-in steps. */
 const SignInFrame = ({ title, leading, children }) => {
   const colors = useColors();
-  const scrollViewRef = useRef(null);
-  // Keeps the field, its error and the button in view when the keyboard opens or an error appears.
-  const scrollToForm = () => scrollViewRef.current?.scrollToEnd({ animated: false });
-
   return (
     <Screen leading={leading} background="appBar">
-      <ScrollBody
-        ref={scrollViewRef}
-        onLayout={scrollToForm}
-        onContentSizeChange={scrollToForm}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollBody contentStyle={styles.content}>
         <View aria-hidden style={styles.artwork}>
           <Svg width="100%" height={120} style={StyleSheet.absoluteFill}>
             <Rect x="0%" y={24} width="72%" height={24} fill={colors.accent} />
@@ -46,7 +36,7 @@ const SignInFrame = ({ title, leading, children }) => {
 export default SignInFrame;
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.lg, paddingBottom: SPACING.xxl },
+  content: { gap: SPACING.lg },
   artwork: {
     height: 120,
     alignItems: "center",

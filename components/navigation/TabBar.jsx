@@ -7,6 +7,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
+import { TAB_LIST_PROPS } from "@/components/ui/tabListProps";
 import { SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
@@ -72,7 +73,7 @@ const TabBar = ({ state, navigation, insets }) => {
   const selectedName = state.routes[state.index].name;
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       style={[styles.bar, { backgroundColor: colors.appBar, paddingBottom: insets.bottom }]}
     >
       {TABS.map(({ name, ...tab }) => (

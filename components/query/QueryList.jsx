@@ -39,6 +39,8 @@ const QueryList = ({
       data={hasData ? items : []}
       renderItem={({ item }) => renderItem(item)}
       initialNumToRender={12}
+      // Detaching off-screen views, Android's default, breaks text selection and blurs an input.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       refreshControl={useRefreshControl(query)}
       onEndReached={handleEndReached}

@@ -1,7 +1,10 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Button from "@/components/ui/Button";
 import ScrollBody from "@/components/ui/ScrollBody";
@@ -12,6 +15,7 @@ import { queryClient } from "@/services/queryClient";
 /** The root error boundary's fallback. */
 const CrashScreen = ({ retry }) => {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const [isRetrying, setIsRetrying] = useState(false);
   useEffect(() => {
     hideSplashScreen();
@@ -25,20 +29,23 @@ const CrashScreen = ({ retry }) => {
   };
 
   return (
-    <ScrollBody style={{ backgroundColor: colors.background }}>
-      <StateView
-        icon={Wrench}
-        title="Something went wrong"
-        message="Anything you've saved is safe. If this keeps happening, tell the department."
-      >
-        <Button
-          label="Try again"
-          icon={RotateCw}
-          isLoading={isRetrying}
-          onPress={handleRetryPress}
-        />
-      </StateView>
-    </ScrollBody>
+    <View style={{ flex: 1, backgroundColor: colors.background, paddingTop: insets.top }}>
+      <StatusBar style="auto" />
+      <ScrollBody>
+        <StateView
+          icon={Wrench}
+          title="Something went wrong"
+          message="Anything you've saved is safe. If this keeps happening, tell the department."
+        >
+          <Button
+            label="Try again"
+            icon={RotateCw}
+            isLoading={isRetrying}
+            onPress={handleRetryPress}
+          />
+        </StateView>
+      </ScrollBody>
+    </View>
   );
 };
 

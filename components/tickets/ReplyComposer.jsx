@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import FieldError from "@/components/ui/FieldError";
 import IconButton from "@/components/ui/IconButton";
 import TextField from "@/components/ui/TextField";
-import { RADII, SPACING } from "@/constants/theme";
+import { DISABLED_OPACITY, RADII, SPACING } from "@/constants/theme";
 import { useAttachmentPicker } from "@/hooks/useAttachments";
 import { useTicketReply } from "@/hooks/useTickets";
 import { editDraft, useTicketDraft } from "@/stores/ticketDrafts";
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   input: { minHeight: 46, paddingTop: 14, paddingBottom: 14 },
   sendButton: { width: 50, height: 50, marginLeft: SPACING.sm, borderRadius: RADII.card },
-  busyButton: { opacity: 0.5 },
+  busyButton: { opacity: DISABLED_OPACITY },
 });

@@ -47,6 +47,9 @@ const TicketThread = ({ query }) => {
         inverted
         data={buildThreadRows(ticket.messages, sendingDraft, clock)}
         renderItem={renderMessage}
+        // Detaching off-screen views, Android's default, breaks text selection.
+        removeClippedSubviews={false}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={ticket.status === "closed" ? ClosedNotice : null}

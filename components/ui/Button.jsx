@@ -1,6 +1,12 @@
 import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 
-import { KEYCAP_EDGE_WIDTH, OUTLINE_WIDTH, RADII, SPACING } from "@/constants/theme";
+import {
+  DISABLED_OPACITY,
+  KEYCAP_EDGE_WIDTH,
+  OUTLINE_WIDTH,
+  RADII,
+  SPACING,
+} from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
 import AppText from "./AppText";
@@ -59,7 +65,7 @@ export default Button;
 
 const styles = StyleSheet.create({
   button: { alignSelf: "stretch", paddingBottom: KEYCAP_EDGE_WIDTH },
-  disabled: { opacity: 0.5 },
+  disabled: { opacity: DISABLED_OPACITY },
   edge: { ...StyleSheet.absoluteFillObject, top: KEYCAP_EDGE_WIDTH, borderRadius: RADII.card },
   face: {
     minHeight: 48,

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { OUTLINE_WIDTH, RADII, SPACING } from "@/constants/theme";
+import { FOCUS_RING_STYLE, OUTLINE_WIDTH, RADII, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { useVisibleFieldRef } from "@/hooks/useFieldScrolling";
 
 import AppText from "./AppText";
 import FieldError from "./FieldError";
@@ -19,11 +20,12 @@ const VARIANTS = {
 };
 
 /** The label, outline, icon, error and counter around any form control. */
-const FieldFrame = ({ label, icon, error, counter, variant = "editable", children }) => {
+const FieldFrame = ({ label, icon, error, counter, variant = "editable", isFocused, children }) => {
+  const fieldRef = useVisibleFieldRef({ isFocused, error });
   const colors = useColors();
   const { labelColor, outline, fill, errorColor } = VARIANTS[variant];
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       {label ? (
         <AppText variant="secondaryBold" color={labelColor}>
           {label}
@@ -33,6 +35,7 @@ const FieldFrame = ({ label, icon, error, counter, variant = "editable", childre
         style={[
           styles.outline,
           { backgroundColor: colors[fill], borderColor: colors[error ? errorColor : outline] },
+          isFocused && FOCUS_RING_STYLE,
         ]}
       >
         {icon && <Icon icon={icon} size={20} />}

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/constants/theme";
+import { FieldScrollContext, useFieldScrollView } from "@/hooks/useFieldScrolling";
 
 /** The props of a screen's scroll view: its content clears the home bar and the raised tab button. */
 export const useScrollProps = (contentStyle) => {
@@ -12,10 +13,16 @@ export const useScrollProps = (contentStyle) => {
   };
 };
 
-/** The scrolling content of a form or another screen that shows no query. */
-const ScrollBody = (scrollViewProps) => (
-  <ScrollView {...useScrollProps(styles.spaced)} {...scrollViewProps} />
-);
+/** The scrolling content of a screen that is not a list. It keeps the focused field in view. */
+const ScrollBody = ({ contentStyle, refreshControl, children }) => {
+  const scrollProps = useScrollProps([styles.spaced, contentStyle]);
+  const [fieldScrollProps, fieldScrollContext] = useFieldScrollView();
+  return (
+    <ScrollView {...scrollProps} {...fieldScrollProps} refreshControl={refreshControl}>
+      <FieldScrollContext value={fieldScrollContext}>{children}</FieldScrollContext>
+    </ScrollView>
+  );
+};
 
 export default ScrollBody;
 

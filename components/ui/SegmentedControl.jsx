@@ -4,16 +4,17 @@ import { COMPACT_FONT_SCALE, OUTLINE_WIDTH, RADII, SPACING } from "@/constants/t
 import { useColors } from "@/hooks/useColors";
 
 import AppText from "./AppText";
+import { TAB_LIST_PROPS } from "./tabListProps";
 import Touchable from "./Touchable";
 
 /** `options` is [{ value, label }]. `role` is "tab" to switch views, or "radio" to set a value. */
 const SegmentedControl = ({ label, options, value, onChange, role = "tab" }) => {
   const colors = useColors();
-  const [groupRole, stateProp] =
-    role === "tab" ? ["tablist", "aria-selected"] : ["radiogroup", "aria-checked"];
+  const [groupProps, stateProp] =
+    role === "tab" ? [TAB_LIST_PROPS, "aria-selected"] : [{ role: "radiogroup" }, "aria-checked"];
   return (
     <View
-      role={groupRole}
+      {...groupProps}
       aria-label={label}
       style={[styles.control, { backgroundColor: colors.surface, borderColor: colors.primary }]}
     >

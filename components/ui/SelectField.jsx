@@ -73,7 +73,7 @@ const SelectField = ({
           </Sheet>
         </>
       ) : (
-        renderPicker({ prompt: label, style: styles.transparentPicker })
+        renderPicker({ prompt: label, numberOfLines: 3, style: styles.transparentPicker })
       )}
     </FieldFrame>
   );
@@ -82,6 +82,6 @@ const SelectField = ({
 export default SelectField;
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: SPACING.md },
+  value: { flex: 1, marginVertical: SPACING.md },
   transparentPicker: { ...StyleSheet.absoluteFillObject, width: "100%", opacity: 0.01 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
+import { DISABLED_OPACITY } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
 import ListRow from "./ListRow";
@@ -40,5 +41,5 @@ export default ToggleRow;
 const styles = StyleSheet.create({
   track: { width: 48, padding: 2, borderRadius: 14 },
   thumb: { width: 24, height: 24, borderRadius: 12 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -5,7 +5,6 @@ import CodeInput, { CODE_LENGTH } from "@/components/account/CodeInput";
 import SignInFrame from "@/components/account/SignInFrame";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
-import FieldError from "@/components/ui/FieldError";
 import TextButton from "@/components/ui/TextButton";
 import { useCodeRequest, useCodeVerification } from "@/hooks/useAccount";
 import { useCountdown } from "@/hooks/useCountdown";
@@ -59,8 +58,7 @@ const CodeStepScreen = () => {
         </AppText>
         . It works for 10 minutes.
       </AppText>
-      <CodeInput value={code} onChange={handleCodeChange} />
-      <FieldError message={errorMessage} color="dangerOnAppBar" />
+      <CodeInput value={code} error={errorMessage} onChange={handleCodeChange} />
       <Button
         label="Sign in"
         variant="onAppBar"

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 import SignInFrame from "@/components/account/SignInFrame";
 import { goBack } from "@/components/navigation/links";
@@ -30,6 +31,8 @@ const EmailStepScreen = () => {
 
   const handleEmailSubmit = () => {
     if (codeRequest.isPending) return;
+    // The next step avoids the keyboard only after a show event, which an open keyboard never sends.
+    Keyboard.dismiss();
     const email = emailText.trim().toLowerCase();
     codeRequest.mutate(email, {
       onSuccess: (resendDelaySeconds) =>
@@ -56,6 +59,7 @@ const EmailStepScreen = () => {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus
         enterKeyHint="send"
       />
       <Button
