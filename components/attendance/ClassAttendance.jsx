@@ -1,7 +1,8 @@
 import BookOpen from "lucide-react-native/icons/book-open";
+import History from "lucide-react-native/icons/history";
 
 import QueryBody from "@/components/query/QueryBody";
-import ListRow from "@/components/ui/ListRow";
+import EmptyRow from "@/components/ui/EmptyRow";
 import RowGroup from "@/components/ui/RowGroup";
 import SectionHeading from "@/components/ui/SectionHeading";
 import StateView from "@/components/ui/StateView";
@@ -36,7 +37,9 @@ const ClassAttendance = () => {
             {entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
               <HistoryRow key={entry.id} entry={entry} showsDay />
             ))}
-            {entries.length === 0 && <ListRow subtitle="Attendance you mark will appear here." />}
+            {entries.length === 0 && (
+              <EmptyRow icon={History} text="Attendance you mark will appear here." />
+            )}
           </RowGroup>
         </>
       )}

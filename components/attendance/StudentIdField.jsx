@@ -3,7 +3,7 @@ import IdCard from "lucide-react-native/icons/id-card";
 import TextField from "@/components/ui/TextField";
 
 /** `input` is from useStudentIdInput. A maxLength would truncate a mistyped ID to a valid one. */
-const StudentIdField = ({ input, showsError }) => (
+const StudentIdField = ({ input, showsError, ...inputProps }) => (
   <TextField
     label="Student ID"
     icon={IdCard}
@@ -14,6 +14,7 @@ const StudentIdField = ({ input, showsError }) => (
     inputMode="numeric"
     autoComplete="off"
     enterKeyHint="done"
+    {...inputProps}
   />
 );
 

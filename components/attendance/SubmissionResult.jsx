@@ -23,7 +23,7 @@ import { describeResult } from "./results";
 
 const NEXT_STEP_BUTTONS = {
   retry: { label: "Try again", onPress: goBack },
-  contact: { label: "Contact staff", onPress: () => router.navigate("/connect") },
+  contact: { label: "Contact staff", onPress: () => router.navigate("/connect?tab=staff") },
   signIn: { label: "Sign in", onPress: () => router.navigate("/sign-in") },
 };
 

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import CheckInButton from "@/components/checkIn/CheckInButton";
 import ReminderBell from "@/components/reminders/ReminderBell";
 import ListRow from "@/components/ui/ListRow";
 import Tile from "@/components/ui/Tile";
@@ -7,7 +8,7 @@ import { CATEGORIES } from "@/constants/categories";
 import { useClock } from "@/hooks/useClock";
 import { useCachedModule } from "@/hooks/useModules";
 import { useReminder } from "@/hooks/useReminder";
-import { formatEventInterval } from "@/utils/calendarItems";
+import { formatEventInterval, getCheckInStatus } from "@/utils/calendarItems";
 import { formatClockTime } from "@/utils/dates";
 import { formatLeadTime, getItemPath } from "@/utils/reminders";
 import { joinDetails } from "@/utils/text";
@@ -20,6 +21,7 @@ const CalendarRow = ({ itemType, item }) => {
   const module = useCachedModule(item.moduleId);
   const reminder = useReminder(item.id);
   const isEvent = itemType === "event";
+  const isCheckInOpen = isEvent && getCheckInStatus(item, clock) === "open";
   const { tone, icon } = isEvent ? CATEGORIES.events : CATEGORIES.deadlines;
   const details = isEvent
     ? joinDetails(formatEventInterval(item, clock), item.venue)
@@ -29,8 +31,13 @@ const CalendarRow = ({ itemType, item }) => {
       title={item.title}
       subtitle={joinDetails(details, reminder && `${formatLeadTime(reminder.leadMinutes)} before`)}
       leading={<Tile tone={tone} icon={icon} />}
-      trailing={null}
-      action={<ReminderBell itemType={itemType} item={item} />}
+      action={
+        isCheckInOpen ? (
+          <CheckInButton event={item} />
+        ) : (
+          <ReminderBell itemType={itemType} item={item} />
+        )
+      }
       onPress={() => router.navigate(getItemPath({ itemType, itemId: item.id }))}
     >
       <ChangeNotice item={item} />

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
-import ScanLine from "lucide-react-native/icons/scan-line";
 
-import Badge from "@/components/ui/Badge";
+import CheckInButton from "@/components/checkIn/CheckInButton";
 import ListRow from "@/components/ui/ListRow";
 import { useClock } from "@/hooks/useClock";
 import { getCheckInStatus } from "@/utils/calendarItems";
@@ -28,7 +27,7 @@ const EventRow = ({ event }) => {
       title={event.title}
       subtitle={joinDetails(event.venue, describeEventTime(event, clock))}
       leading={<DateTile timestamp={event.startAt} tone="teal" />}
-      badge={isCheckInOpen && <Badge label="Check in" tone="success" icon={ScanLine} />}
+      action={isCheckInOpen && <CheckInButton event={event} />}
       onPress={() => router.navigate(`/events/${event.id}`)}
     >
       <ChangeNotice item={event} />

@@ -67,6 +67,7 @@ const ManualCheckInForm = ({ events, initialEventId }) => {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        autoFocus={isEventSelected}
         enterKeyHint="done"
       />
       {!studentIdInput.isFromAccount && (

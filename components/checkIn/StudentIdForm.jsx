@@ -42,7 +42,11 @@ const StudentIdForm = ({ eventId, checkInCode }) => {
       <AppText color="textMuted">
         Enter the number on your student card to finish checking in.
       </AppText>
-      <StudentIdField input={studentIdInput} showsError={showsError} />
+      <StudentIdField
+        input={studentIdInput}
+        showsError={showsError}
+        autoFocus={!studentIdInput.isValid}
+      />
       <Button label="Check in" isLoading={mutation.isPending} onPress={handleCheckInPress} />
     </>
   );

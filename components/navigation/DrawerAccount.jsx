@@ -1,33 +1,37 @@
+import LogIn from "lucide-react-native/icons/log-in";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AppText from "@/components/ui/AppText";
+import Button from "@/components/ui/Button";
 import Hero from "@/components/ui/Hero";
 import Logo from "@/components/ui/Logo";
 import Touchable from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/theme";
 import { useUserId } from "@/hooks/queries";
 import { useAccount } from "@/hooks/useAccount";
+import { joinDetails } from "@/utils/text";
 
-const describeAccount = (account) =>
-  account?.studentId
-    ? {
-        title: account.displayName,
-        subtitle: `${account.studentId} · Year ${account.programmeYear}`,
-        href: "/settings",
-      }
-    : { title: "Signed in", subtitle: account?.email, href: "/settings" };
-
-const GUEST_DESCRIPTION = {
-  title: "Sign in",
-  subtitle: "See your grades and tasks",
-  href: "/sign-in",
+const AccountSummary = ({ onPress }) => {
+  const account = useAccount().data;
+  const [title, subtitle] = account?.studentId
+    ? [account.displayName, joinDetails(account.studentId, `Year ${account.programmeYear}`)]
+    : ["Signed in", account?.email];
+  return (
+    <Touchable onPress={onPress}>
+      <AppText variant="bodyBold" color="onAppBar" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="secondary" color="onAppBarMuted" numberOfLines={2}>
+        {subtitle}
+      </AppText>
+    </Touchable>
+  );
 };
 
 const DrawerAccount = ({ onNavigate }) => {
   const insets = useSafeAreaInsets();
-  const account = useAccount().data;
-  const { title, subtitle, href } = useUserId() ? describeAccount(account) : GUEST_DESCRIPTION;
+  const isGuest = useUserId() === null;
   return (
     <Hero style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}>
       <View style={styles.brand}>
@@ -36,14 +40,16 @@ const DrawerAccount = ({ onNavigate }) => {
           Homerow
         </AppText>
       </View>
-      <Touchable onPress={() => onNavigate(href)}>
-        <AppText variant="bodyBold" color="onAppBar" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="secondary" color="onAppBarMuted" numberOfLines={2}>
-          {subtitle}
-        </AppText>
-      </Touchable>
+      {isGuest ? (
+        <Button
+          label="Sign in"
+          icon={LogIn}
+          variant="onAppBar"
+          onPress={() => onNavigate("/sign-in")}
+        />
+      ) : (
+        <AccountSummary onPress={() => onNavigate("/settings")} />
+      )}
     </Hero>
   );
 };
@@ -51,6 +57,6 @@ const DrawerAccount = ({ onNavigate }) => {
 export default DrawerAccount;
 
 const styles = StyleSheet.create({
-  hero: { paddingLeft: 20 },
-  brand: { flexDirection: "row", alignItems: "center", gap: SPACING.md, marginBottom: SPACING.xs },
+  hero: { gap: SPACING.lg, paddingLeft: 20 },
+  brand: { flexDirection: "row", alignItems: "center", gap: SPACING.md, marginBottom: SPACING.sm },
 });

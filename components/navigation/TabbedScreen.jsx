@@ -13,12 +13,12 @@ export const selectTab = (value) => router.setParams({ tab: value });
  * A Screen that shows the tab named by the `tab` route parameter, or else the first one.
  * `tabs` is [{ value, label, content }].
  */
-const TabbedScreen = ({ title, tabs }) => {
+const TabbedScreen = ({ title, tabs, ...appBarProps }) => {
   const colors = useColors();
   const { tab } = useLocalSearchParams();
   const selectedTab = tabs.find(({ value }) => value === tab) ?? tabs[0];
   return (
-    <Screen title={title}>
+    <Screen title={title} {...appBarProps}>
       <View style={[styles.tabs, { backgroundColor: colors.background }]}>
         <SegmentedControl
           label={title}

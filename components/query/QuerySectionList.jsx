@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import ListRow from "@/components/ui/ListRow";
+import EmptyRow from "@/components/ui/EmptyRow";
 import RowFrame from "@/components/ui/RowFrame";
 import SectionHeading from "@/components/ui/SectionHeading";
 import { SPACING } from "@/constants/theme";
@@ -24,9 +24,9 @@ const flattenSections = (sections) =>
     });
 
 /**
- * A QueryList of headed cards of rows. A section is { heading, rows, key?, renderRow?, emptyText? },
- * where `heading` holds the props of a SectionHeading and each row has an `id`. A section without
- * rows shows its emptyText, or is left out.
+ * A QueryList of headed cards of rows. A section is
+ * { heading, rows, key?, renderRow?, emptyIcon?, emptyText? }, where `heading` holds the props of a
+ * SectionHeading and each row has an `id`. A section with no rows and no emptyText is left out.
  */
 const QuerySectionList = ({ sections, renderRow, ...listProps }) => {
   const renderItem = ({ section, sectionIndex, row, rowIndex }) =>
@@ -42,7 +42,7 @@ const QuerySectionList = ({ sections, renderRow, ...listProps }) => {
         />
         {section.rows.length === 0 && (
           <RowFrame isFirst isLast>
-            <ListRow subtitle={section.emptyText} />
+            <EmptyRow icon={section.emptyIcon} text={section.emptyText} />
           </RowFrame>
         )}
       </>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
+import Library from "lucide-react-native/icons/library";
 
-import ListRow from "@/components/ui/ListRow";
+import EmptyRow from "@/components/ui/EmptyRow";
 import RowGroup from "@/components/ui/RowGroup";
 import SectionHeading from "@/components/ui/SectionHeading";
 
@@ -22,7 +23,9 @@ const ModuleResources = ({ moduleId, resources }) => {
         {moduleResources.slice(0, MAX_ROW_COUNT).map((resource) => (
           <ResourceRow key={resource.id} resource={resource} />
         ))}
-        {moduleResources.length === 0 && <ListRow subtitle="No resources for this module yet" />}
+        {moduleResources.length === 0 && (
+          <EmptyRow icon={Library} text="No resources for this module yet" />
+        )}
       </RowGroup>
     </>
   );

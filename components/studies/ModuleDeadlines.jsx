@@ -1,5 +1,7 @@
+import Flag from "lucide-react-native/icons/flag";
+
 import DeadlineRow from "@/components/calendar/DeadlineRow";
-import ListRow from "@/components/ui/ListRow";
+import EmptyRow from "@/components/ui/EmptyRow";
 import RowGroup from "@/components/ui/RowGroup";
 import SectionHeading from "@/components/ui/SectionHeading";
 import { useClock } from "@/hooks/useClock";
@@ -14,7 +16,7 @@ const ModuleDeadlines = ({ moduleId, deadlines }) => {
         {moduleDeadlines.map((deadline) => (
           <DeadlineRow key={deadline.id} deadline={deadline} />
         ))}
-        {moduleDeadlines.length === 0 && <ListRow subtitle="No upcoming deadlines" />}
+        {moduleDeadlines.length === 0 && <EmptyRow icon={Flag} text="No upcoming deadlines" />}
       </RowGroup>
     </>
   );

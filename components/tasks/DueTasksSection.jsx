@@ -1,5 +1,7 @@
 import { router } from "expo-router";
+import ListChecks from "lucide-react-native/icons/list-checks";
 
+import EmptyRow from "@/components/ui/EmptyRow";
 import ListRow from "@/components/ui/ListRow";
 import RowGroup from "@/components/ui/RowGroup";
 import SectionHeading from "@/components/ui/SectionHeading";
@@ -33,8 +35,9 @@ const DueTasksSection = () => {
           <ListRow title={`${formatCount(hiddenCount, "more task")} due`} onPress={openTasks} />
         )}
         {dueTasks.length === 0 && (
-          <ListRow
-            subtitle={isPartial ? "Your tasks haven't loaded yet" : "No tasks due in the next week"}
+          <EmptyRow
+            icon={ListChecks}
+            text={isPartial ? "Your tasks haven't loaded yet" : "No tasks due in the next week"}
           />
         )}
       </RowGroup>

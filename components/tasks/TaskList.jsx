@@ -29,6 +29,7 @@ const createDoneSection = (tasks, isHidden, onToggle) => {
       action: { label, "aria-label": `${label} done tasks`, onPress: onToggle },
     },
     rows: isHidden ? [] : tasks,
+    emptyIcon: ListChecks,
     emptyText: tasks.length > 0 && `${formatCount(tasks.length, "task")} done`,
   };
 };

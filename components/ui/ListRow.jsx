@@ -29,7 +29,9 @@ const ListRow = ({
   const isPressable = Boolean(touchableProps.onPress);
   const { width, fontScale } = useWindowDimensions();
   const inlineBadge = width / fontScale >= MIN_INLINE_BADGE_WIDTH && badge;
-  const chevron = isPressable && <Icon icon={ChevronRight} color="textMuted" size={20} />;
+  const chevron = isPressable && !action && (
+    <Icon icon={ChevronRight} color="textMuted" size={20} />
+  );
   const Container = isPressable ? Touchable : View;
   return (
     <View style={styles.row}>

@@ -1,5 +1,7 @@
 import { router } from "expo-router";
+import Vote from "lucide-react-native/icons/vote";
 
+import EmptyRow from "@/components/ui/EmptyRow";
 import ListRow from "@/components/ui/ListRow";
 import RowGroup from "@/components/ui/RowGroup";
 import SectionHeading from "@/components/ui/SectionHeading";
@@ -43,7 +45,7 @@ const OpenPollsSection = () => {
         {openPolls.map((poll) => (
           <PollRow key={poll.id} poll={poll} />
         ))}
-        {openPolls.length === 0 && <ListRow subtitle={emptyText} />}
+        {openPolls.length === 0 && <EmptyRow icon={Vote} text={emptyText} />}
       </RowGroup>
     </>
   );

@@ -30,6 +30,7 @@ const createDaySections = (entriesByDay, firstDay, clock) =>
         key: epochDay,
         heading: { title: name, detail: date },
         rows: entriesByDay.get(epochDay) ?? [],
+        emptyIcon: CalendarDays,
         emptyText: "Nothing on this day",
       };
     },

@@ -1,4 +1,7 @@
 import { router } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Flag from "lucide-react-native/icons/flag";
+import Megaphone from "lucide-react-native/icons/megaphone";
 
 import DeadlineRow from "@/components/calendar/DeadlineRow";
 import EventRow from "@/components/calendar/EventRow";
@@ -7,6 +10,7 @@ import UrgentCard from "@/components/home/UrgentCard";
 import Screen from "@/components/navigation/Screen";
 import AnnouncementRow from "@/components/news/AnnouncementRow";
 import QuerySectionList from "@/components/query/QuerySectionList";
+import { refetchActiveQueries } from "@/components/query/useRefreshControl";
 import LatestGradeSection from "@/components/studies/LatestGradeSection";
 import DueTasksSection from "@/components/tasks/DueTasksSection";
 import OpenPollsSection from "@/components/voice/OpenPollsSection";
@@ -14,7 +18,6 @@ import { combineQueries } from "@/hooks/queries";
 import { useAnnouncementList } from "@/hooks/useAnnouncements";
 import { useDeadlineList, useEventList } from "@/hooks/useCalendar";
 import { useClock } from "@/hooks/useClock";
-import { queryClient } from "@/services/queryClient";
 import { selectHomeContent } from "@/utils/homeSections";
 
 const createSections = ({ deadlines, events, latestAnnouncements }) => [
@@ -25,12 +28,14 @@ const createSections = ({ deadlines, events, latestAnnouncements }) => [
     },
     rows: deadlines,
     renderRow: (deadline) => <DeadlineRow deadline={deadline} />,
+    emptyIcon: Flag,
     emptyText: "No upcoming deadlines",
   },
   {
     heading: { title: "Coming up" },
     rows: events,
     renderRow: (event) => <EventRow event={event} />,
+    emptyIcon: CalendarDays,
     emptyText: "No events in the next week",
   },
   {
@@ -44,12 +49,18 @@ const createSections = ({ deadlines, events, latestAnnouncements }) => [
     },
     rows: latestAnnouncements,
     renderRow: (announcement) => <AnnouncementRow announcement={announcement} />,
+    emptyIcon: Megaphone,
     emptyText: "No news to catch up on",
   },
 ];
 
-// The footer's sections have queries of their own, which a pull refreshes too.
-const refetchActiveQueries = () => queryClient.refetchQueries({ type: "active" });
+const renderHighlights = (content) => {
+  if (Object.values(content).every((items) => items.length === 0)) return <EmptyWeekState />;
+  if (content.urgentAnnouncements.length === 0) return null;
+  return content.urgentAnnouncements.map((announcement) => (
+    <UrgentCard key={announcement.id} announcement={announcement} />
+  ));
+};
 
 const HomeScreen = () => {
   const clock = useClock();
@@ -66,12 +77,7 @@ const HomeScreen = () => {
       <Greeting updatedAt={query.dataUpdatedAt} />
       <QuerySectionList
         query={{ ...query, refetch: refetchActiveQueries }}
-        header={
-          content?.urgentAnnouncements.length > 0 &&
-          content.urgentAnnouncements.map((announcement) => (
-            <UrgentCard key={announcement.id} announcement={announcement} />
-          ))
-        }
+        header={content && renderHighlights(content)}
         sections={content ? createSections(content) : []}
         footer={
           <>

@@ -1,5 +1,8 @@
+import Layers from "lucide-react-native/icons/layers";
+
 import Screen from "@/components/navigation/Screen";
 import QuerySectionList from "@/components/query/QuerySectionList";
+import { refetchActiveQueries } from "@/components/query/useRefreshControl";
 import ModuleRow from "@/components/studies/ModuleRow";
 import ProgressCard from "@/components/studies/ProgressCard";
 import StudiesTiles from "@/components/studies/StudiesTiles";
@@ -8,7 +11,6 @@ import { useDeadlineList } from "@/hooks/useCalendar";
 import { useClock } from "@/hooks/useClock";
 import { useModules } from "@/hooks/useModules";
 import { useProgress } from "@/hooks/useStudentRecord";
-import { queryClient } from "@/services/queryClient";
 import { formatInlineDay } from "@/utils/dates";
 import { groupDeadlinesByModule, selectModulesInProgress } from "@/utils/studies";
 
@@ -18,6 +20,7 @@ const createSection = ({ modules, progress }, deadlinesByModule) =>
     ? {
         heading: { title: "Studying now" },
         rows: selectModulesInProgress(modules, progress.items),
+        emptyIcon: Layers,
         emptyText: "No modules in progress",
       }
     : {
@@ -45,7 +48,7 @@ const StudiesScreen = () => {
   return (
     <Screen title="Studies" leading="menu">
       <QuerySectionList
-        query={{ ...query, refetch: () => queryClient.refetchQueries({ type: "active" }) }}
+        query={{ ...query, refetch: refetchActiveQueries }}
         header={
           <>
             <ProgressCard />
