@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import Library from "lucide-react-native/icons/library";
-import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 
 import Screen from "@/components/navigation/Screen";
 import QuerySectionList from "@/components/query/QuerySectionList";
 import ResourceFilters from "@/components/resources/ResourceFilters";
 import ResourceRow from "@/components/resources/ResourceRow";
-import Button from "@/components/ui/Button";
+import NoMatchesState from "@/components/ui/NoMatchesState";
 import StateView from "@/components/ui/StateView";
 import { useFilteredResources, useResources } from "@/hooks/useResources";
 
@@ -22,9 +21,12 @@ const ResourcesScreen = () => {
   const heading = { title: isFiltered ? "Results" : "All resources", detail: resources.length };
 
   const emptyState = isFiltered ? (
-    <StateView icon={SearchX} title="Nothing matches" message="Try another word or fewer filters.">
-      <Button label="Clear filters" variant="secondary" onPress={() => setFilters(EMPTY_FILTERS)} />
-    </StateView>
+    <NoMatchesState
+      title="Nothing matches"
+      message="Try another word or fewer filters."
+      clearLabel="Clear filters"
+      onClear={() => setFilters(EMPTY_FILTERS)}
+    />
   ) : (
     <StateView
       icon={Library}

@@ -1,5 +1,4 @@
 import Search from "lucide-react-native/icons/search";
-import SearchX from "lucide-react-native/icons/search-x";
 import { useDeferredValue, useState } from "react";
 
 import DeadlineRow from "@/components/calendar/DeadlineRow";
@@ -12,7 +11,7 @@ import AnnouncementRow from "@/components/news/AnnouncementRow";
 import QuerySectionList from "@/components/query/QuerySectionList";
 import ResourceRow from "@/components/resources/ResourceRow";
 import ModuleRow from "@/components/studies/ModuleRow";
-import Button from "@/components/ui/Button";
+import NoMatchesState from "@/components/ui/NoMatchesState";
 import SearchField from "@/components/ui/SearchField";
 import StateView from "@/components/ui/StateView";
 import { combineQueries } from "@/hooks/queries";
@@ -57,13 +56,11 @@ const SearchScreen = () => {
   const sources = useGlobalSearch(searchText);
 
   const emptyState = searchText ? (
-    <StateView
-      icon={SearchX}
+    <NoMatchesState
       title="No matches"
       message={`Nothing matches “${searchText}”. Try another word.`}
-    >
-      <Button label="Clear search" variant="secondary" onPress={() => setInputText("")} />
-    </StateView>
+      onClear={() => setInputText("")}
+    />
   ) : (
     <StateView
       icon={Search}

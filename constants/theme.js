@@ -68,7 +68,7 @@ export const DARK_COLORS = {
   tealTint: "#113B42",
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADII = { badge: 5, field: 10, card: 12, chip: 20 };
 export const OUTLINE_WIDTH = 2;
 export const KEYCAP_EDGE_WIDTH = 4;

@@ -1,15 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
-import ExternalLink from "lucide-react-native/icons/external-link";
 import Paperclip from "lucide-react-native/icons/paperclip";
 
-import { openWebPage } from "@/components/navigation/links";
 import Screen from "@/components/navigation/Screen";
+import WebLinkRow from "@/components/navigation/WebLinkRow";
 import { AnnouncementBadges } from "@/components/news/AnnouncementCard";
 import QueryBody from "@/components/query/QueryBody";
 import AppText from "@/components/ui/AppText";
 import DetailHero from "@/components/ui/DetailHero";
-import Icon from "@/components/ui/Icon";
-import ListRow from "@/components/ui/ListRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Tile from "@/components/ui/Tile";
 import { useAnnouncement } from "@/hooks/useAnnouncements";
@@ -39,13 +36,11 @@ const AnnouncementScreen = () => {
             </AppText>
             {attachmentUrl ? (
               <RowGroup>
-                <ListRow
-                  role="link"
+                <WebLinkRow
                   title="Open attachment"
                   subtitle={getHostname(attachmentUrl)}
                   leading={<Tile icon={Paperclip} />}
-                  trailing={<Icon icon={ExternalLink} color="textMuted" size={18} />}
-                  onPress={() => openWebPage(attachmentUrl)}
+                  url={attachmentUrl}
                 />
               </RowGroup>
             ) : null}

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import LogIn from "lucide-react-native/icons/log-in";
 import Shield from "lucide-react-native/icons/shield";
 import UserRound from "lucide-react-native/icons/user-round";
 
-import { openWebPage } from "@/components/navigation/links";
+import { openSignIn } from "@/components/navigation/links";
+import WebLinkRow from "@/components/navigation/WebLinkRow";
 import Icon from "@/components/ui/Icon";
 import ListRow from "@/components/ui/ListRow";
 import RowGroup from "@/components/ui/RowGroup";
@@ -42,15 +42,10 @@ const AccountSection = () => {
             title="Sign in"
             subtitle="For grades, progress, tasks and tickets"
             leading={<Tile isRound icon={LogIn} />}
-            onPress={() => router.navigate("/sign-in")}
+            onPress={openSignIn}
           />
         )}
-        <ListRow
-          role="link"
-          title="Privacy"
-          leading={<Icon icon={Shield} />}
-          onPress={() => openWebPage(`${apiUrl}/privacy`)}
-        />
+        <WebLinkRow title="Privacy" leading={<Icon icon={Shield} />} url={`${apiUrl}/privacy`} />
         {isSignedIn && <SignOutRow />}
         <DeleteDataRow />
       </RowGroup>

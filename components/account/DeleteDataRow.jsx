@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 
+import { openSignIn } from "@/components/navigation/links";
 import Dialog from "@/components/ui/Dialog";
 import Icon from "@/components/ui/Icon";
 import ListRow from "@/components/ui/ListRow";
@@ -42,7 +42,7 @@ const DeleteDataRow = () => {
 
   const handleSignInPress = () => {
     setIsDialogOpen(false);
-    router.navigate("/sign-in");
+    openSignIn();
   };
 
   const handleDialogCancel = () => {
@@ -61,7 +61,6 @@ const DeleteDataRow = () => {
       <Dialog
         isOpen={isDialogOpen}
         icon={Trash2}
-        tone="danger"
         title="Delete your data?"
         message={message}
         error={deletion.error && `We couldn't finish deleting. ${getErrorMessage(deletion.error)}`}

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 
+import { openSignIn } from "@/components/navigation/links";
 import Button from "@/components/ui/Button";
 import ScrollBody from "@/components/ui/ScrollBody";
 import StateView from "@/components/ui/StateView";
@@ -16,7 +16,7 @@ const SignInGate = ({ subject, children }) => {
         title={`Sign in to see your ${subject}`}
         message="Use your college email. It takes under a minute and needs no password."
       >
-        <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
+        <Button label="Sign in" onPress={openSignIn} />
       </StateView>
     </ScrollBody>
   );

@@ -32,7 +32,6 @@ const SignOutRow = () => {
       <Dialog
         isOpen={isWarningOpen}
         icon={LogOut}
-        tone="danger"
         title="You have unsent work"
         message={`Signing out now will lose ${formatCount(countUnsentWork(userId), "change")} that the department hasn't received yet.`}
         confirmLabel="Sign out anyway"

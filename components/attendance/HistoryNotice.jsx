@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { StyleSheet, View } from "react-native";
 
+import { openSignIn } from "@/components/navigation/links";
 import QueryBanners from "@/components/query/QueryBanners";
 import Banner from "@/components/ui/Banner";
 import { SPACING } from "@/constants/theme";
@@ -28,7 +28,7 @@ const HistoryNotice = ({ recordsQuery }) => {
           icon={Smartphone}
           tone="primary"
           message={LOCAL_ONLY_MESSAGE}
-          action={isGuest && { label: "Sign in", onPress: () => router.navigate("/sign-in") }}
+          action={isGuest && { label: "Sign in", onPress: openSignIn }}
         />
       )}
     </View>

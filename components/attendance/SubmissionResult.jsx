@@ -5,7 +5,7 @@ import { useEffect } from "react";
 
 import CheckInWindowNotice from "@/components/checkIn/CheckInWindowNotice";
 import EventSummaryRow from "@/components/checkIn/EventSummaryRow";
-import { goBack } from "@/components/navigation/links";
+import { goBack, openSignIn } from "@/components/navigation/links";
 import Screen from "@/components/navigation/Screen";
 import Button from "@/components/ui/Button";
 import ListRow from "@/components/ui/ListRow";
@@ -24,7 +24,7 @@ import { describeResult } from "./results";
 const NEXT_STEP_BUTTONS = {
   retry: { label: "Try again", onPress: goBack },
   contact: { label: "Contact staff", onPress: () => router.navigate("/connect?tab=staff") },
-  signIn: { label: "Sign in", onPress: () => router.navigate("/sign-in") },
+  signIn: { label: "Sign in", onPress: openSignIn },
 };
 
 const getTimeLabel = ({ kind, submissionStatus }) =>

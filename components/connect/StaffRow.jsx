@@ -1,11 +1,10 @@
 import Clock from "lucide-react-native/icons/clock";
 import Mail from "lucide-react-native/icons/mail";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import AppText from "@/components/ui/AppText";
 import Divider from "@/components/ui/Divider";
-import Icon from "@/components/ui/Icon";
 import IconButton from "@/components/ui/IconButton";
+import IconText from "@/components/ui/IconText";
 import ListRow from "@/components/ui/ListRow";
 import { SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
@@ -35,17 +34,13 @@ const StaffRow = ({ contact, hasDivider = false }) => {
       {contact.officeHours ? (
         <>
           {hasDivider && <Divider style={styles.divider} />}
-          <View style={styles.officeHours}>
-            <Icon icon={Clock} color="textMuted" size={16} />
-            <AppText
-              aria-label={`Office hours: ${contact.officeHours}`}
-              variant="secondary"
-              color="textMuted"
-              style={styles.officeHoursText}
-            >
-              {contact.officeHours}
-            </AppText>
-          </View>
+          <IconText
+            accessible
+            aria-label={`Office hours: ${contact.officeHours}`}
+            icon={Clock}
+            text={contact.officeHours}
+            style={styles.officeHours}
+          />
         </>
       ) : null}
     </>
@@ -56,11 +51,5 @@ export default StaffRow;
 
 const styles = StyleSheet.create({
   divider: { marginBottom: SPACING.md },
-  officeHours: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-  officeHoursText: { flex: 1 },
+  officeHours: { marginBottom: SPACING.md },
 });

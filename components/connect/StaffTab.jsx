@@ -1,12 +1,10 @@
 import Contact from "lucide-react-native/icons/contact";
-import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 
 import QueryList from "@/components/query/QueryList";
-import Button from "@/components/ui/Button";
+import NoMatchesState from "@/components/ui/NoMatchesState";
 import RowGroup from "@/components/ui/RowGroup";
 import SearchField from "@/components/ui/SearchField";
-import StateView from "@/components/ui/StateView";
 import { useStaffContacts } from "@/hooks/useDirectory";
 import { useSearchResults } from "@/hooks/useSearchResults";
 import { SEARCH_FIELDS } from "@/utils/search";
@@ -26,9 +24,11 @@ const StaffTab = () => {
   const contacts = useSearchResults(query.data, SEARCH_FIELDS.staff, searchText);
 
   const emptyState = searchText.trim() ? (
-    <StateView icon={SearchX} title="No one found" message="Try another name, role or subject.">
-      <Button label="Clear search" variant="secondary" onPress={() => setSearchText("")} />
-    </StateView>
+    <NoMatchesState
+      title="No one found"
+      message="Try another name, role or subject."
+      onClear={() => setSearchText("")}
+    />
   ) : (
     <EmptyDirectoryState
       icon={Contact}

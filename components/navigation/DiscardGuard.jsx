@@ -28,7 +28,6 @@ const DiscardGuard = ({ hasChanges }) => {
     <Dialog
       isOpen={blockedAction !== null}
       icon={PencilOff}
-      tone="danger"
       title="Discard your changes?"
       message="If you leave now, you'll lose what you've entered."
       confirmLabel="Discard"

@@ -7,6 +7,8 @@ import { showToast } from "@/stores/toast";
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 
+export const openSignIn = () => router.navigate("/sign-in");
+
 /** Opens an http or https URL in the in-app browser. */
 export const openWebPage = async (url) => {
   try {
@@ -19,7 +21,7 @@ export const openWebPage = async (url) => {
   }
 };
 
-/** Opens a mailto:, tel: or webcal: URL, and shows failureMessage if no app handles it. */
+/** Opens a mailto: or tel: URL, and shows failureMessage if no app handles it. */
 export const openExternalApp = async (url, failureMessage) => {
   try {
     await openURL(url);

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import Pin from "lucide-react-native/icons/pin";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import AppText from "@/components/ui/AppText";
 import Badge from "@/components/ui/Badge";
+import BadgeRow from "@/components/ui/BadgeRow";
 import Card from "@/components/ui/Card";
 import { CATEGORIES } from "@/constants/categories";
-import { SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/useClock";
 import { formatAge } from "@/utils/dates";
 import { createExcerpt } from "@/utils/text";
@@ -20,12 +20,12 @@ export const AnnouncementBadges = ({ announcement: { category, pinned } }) => (
 
 const AnnouncementCard = ({ announcement }) => (
   <Card onPress={() => router.navigate(`/announcements/${announcement.id}`)} style={styles.card}>
-    <View style={styles.metadata}>
+    <BadgeRow style={styles.metadata}>
       <AnnouncementBadges announcement={announcement} />
       <AppText variant="caption" color="textMuted" style={styles.age}>
         {formatAge(announcement.publishedAt, useClock())}
       </AppText>
-    </View>
+    </BadgeRow>
     <AppText variant="cardTitle" numberOfLines={3}>
       {announcement.title}
     </AppText>
@@ -39,12 +39,6 @@ export default AnnouncementCard;
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
-  metadata: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: SPACING.sm,
-    marginBottom: 6,
-  },
+  metadata: { marginBottom: 6 },
   age: { marginLeft: "auto" },
 });

@@ -1,8 +1,4 @@
-import ExternalLink from "lucide-react-native/icons/external-link";
-
-import { openWebPage } from "@/components/navigation/links";
-import Icon from "@/components/ui/Icon";
-import ListRow from "@/components/ui/ListRow";
+import WebLinkRow from "@/components/navigation/WebLinkRow";
 import Tile from "@/components/ui/Tile";
 import { RESOURCE_TYPES } from "@/constants/resourceTypes";
 import { useCachedModule } from "@/hooks/useModules";
@@ -13,13 +9,11 @@ const ResourceRow = ({ resource }) => {
   const { label, tone, icon } = RESOURCE_TYPES[resource.type];
   const hostname = resource.type === "link" && getHostname(resource.url);
   return (
-    <ListRow
-      role="link"
+    <WebLinkRow
       title={resource.title}
       subtitle={joinDetails(label, module?.code, hostname)}
       leading={<Tile tone={tone} icon={icon} />}
-      trailing={<Icon icon={ExternalLink} color="textMuted" size={20} />}
-      onPress={() => openWebPage(resource.url)}
+      url={resource.url}
     />
   );
 };

@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Lock from "lucide-react-native/icons/lock";
 import { StyleSheet, View } from "react-native";
 
+import { openSignIn } from "@/components/navigation/links";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
@@ -39,7 +40,7 @@ const ProgressCard = () => {
   if (isGuest) {
     return (
       <CardFrame icon={Lock} message="Sign in with your college email to follow your credits.">
-        <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
+        <Button label="Sign in" onPress={openSignIn} />
       </CardFrame>
     );
   }

@@ -1,26 +1,20 @@
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Rect } from "react-native-svg";
 
 import AppText from "@/components/ui/AppText";
 import { RADII, SPACING } from "@/constants/theme";
+import { useAnimatedPercent } from "@/hooks/useAnimatedPercent";
 import { useColors } from "@/hooks/useColors";
 
 const BAR_SHAPE = { height: 22, rx: RADII.badge };
-const GROWTH_DURATION_MS = 700;
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 const YearProgressBar = ({ yearProgress: { year, creditsEarned, creditsRequired, percent } }) => {
   const colors = useColors();
-  const drawnPercent = useSharedValue(0);
+  const drawnPercent = useAnimatedPercent(percent);
   const barProps = useAnimatedProps(() => ({ width: `${drawnPercent.value}%` }));
-  useEffect(() => {
-    // withTiming jumps to the end value when the phone asks for reduced motion.
-    drawnPercent.value = withTiming(percent, { duration: GROWTH_DURATION_MS });
-  }, [drawnPercent, percent]);
-
   const creditSummary = `${creditsEarned} of ${creditsRequired} credits`;
   return (
     <View accessible role="img" aria-label={`Year ${year}: ${creditSummary}, ${percent}%`}>

@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import Trash from "lucide-react-native/icons/trash";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -57,7 +57,7 @@ const TaskForm = ({ task, isNew = false }) => {
         isSignedIn && !isNew ? (
           <IconButton
             variant="onAppBar"
-            icon={Trash}
+            icon={Trash2}
             label="Delete task"
             onPress={handleTaskDeletePress}
           />

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Badge from "@/components/ui/Badge";
+import BadgeRow from "@/components/ui/BadgeRow";
 import ListRow from "@/components/ui/ListRow";
 import Tile from "@/components/ui/Tile";
-import { SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/useClock";
 import { useTicketDraft } from "@/stores/ticketDrafts";
 import { formatAge } from "@/utils/dates";
@@ -23,11 +23,11 @@ const TicketRow = ({ ticket }) => {
       leading={<Tile tone={tone} icon={icon} />}
       onPress={() => router.navigate(`/tickets/${ticket.id}`)}
     >
-      <View style={styles.badges}>
+      <BadgeRow style={styles.badges}>
         <Badge label={label} tone={tone} />
         {ticket.hasUnreadReply && <Badge label="New reply" tone="warning" />}
         {hasDraftContent(draft) && <Badge label="Draft" tone="violet" />}
-      </View>
+      </BadgeRow>
     </ListRow>
   );
 };
@@ -35,5 +35,5 @@ const TicketRow = ({ ticket }) => {
 export default TicketRow;
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: 2 },
+  badges: { marginTop: 2 },
 });

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
 import AppText from "./AppText";
+import BadgeRow from "./BadgeRow";
 import Hero from "./Hero";
 
 const LONG_TITLE_LENGTH = 50;
@@ -10,7 +11,7 @@ const LONG_TITLE_LENGTH = 50;
 /** The title of a detail screen, as the first child of its ScrollBody. Children are badges. */
 const DetailHero = ({ title, children }) => (
   <Hero style={styles.hero}>
-    {children ? <View style={styles.badges}>{children}</View> : null}
+    {children ? <BadgeRow style={styles.badges}>{children}</BadgeRow> : null}
     <AppText
       role="heading"
       selectable
@@ -26,5 +27,5 @@ export default DetailHero;
 
 const styles = StyleSheet.create({
   hero: { marginTop: -SPACING.lg, marginHorizontal: -SPACING.lg, marginBottom: SPACING.xs },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, marginBottom: SPACING.xs },
+  badges: { marginBottom: SPACING.xs },
 });

@@ -9,11 +9,10 @@ import FieldError from "./FieldError";
 import Overlay from "./Overlay";
 import StateView from "./StateView";
 
-/** A confirmation. `tone` is "primary" or "danger". */
+/** The confirmation of a destructive action. */
 const Dialog = ({
   isOpen,
   icon,
-  tone = "primary",
   title,
   message,
   error,
@@ -38,11 +37,11 @@ const Dialog = ({
         alwaysBounceVertical={false}
         style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.primary }]}
       >
-        <StateView icon={icon} tone={tone} titleColor="primary" title={title} message={message}>
+        <StateView icon={icon} tone="danger" titleColor="primary" title={title} message={message}>
           <FieldError message={error} />
           <Button
             label={confirmLabel}
-            variant={tone}
+            variant="danger"
             isLoading={isConfirming}
             onPress={onConfirm}
           />

@@ -3,8 +3,9 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
+import BadgeRow from "@/components/ui/BadgeRow";
 import Card, { CARD_PADDING } from "@/components/ui/Card";
-import Icon from "@/components/ui/Icon";
+import IconText from "@/components/ui/IconText";
 import { SPACING } from "@/constants/theme";
 import { useUserId } from "@/hooks/queries";
 import { useClock } from "@/hooks/useClock";
@@ -19,12 +20,13 @@ const OutcomeCard = ({ outcome }) => {
   return (
     <Card accessible style={[styles.card, isFromOwnFeedback && { borderColor: colors.primary }]}>
       {isFromOwnFeedback && (
-        <View style={[styles.row, styles.attribution, { backgroundColor: colors.primary }]}>
-          <Icon icon={Sparkles} color="onPrimary" size={16} />
-          <AppText variant="secondaryBold" color="onPrimary" style={styles.attributionText}>
-            Your feedback led to this
-          </AppText>
-        </View>
+        <IconText
+          icon={Sparkles}
+          text="Your feedback led to this"
+          variant="secondaryBold"
+          color="onPrimary"
+          style={[styles.attribution, { backgroundColor: colors.primary }]}
+        />
       )}
       <View style={styles.section}>
         <AppText variant="overline" color="textMuted">
@@ -33,15 +35,12 @@ const OutcomeCard = ({ outcome }) => {
         <AppText>“{outcome.youSaid}”</AppText>
       </View>
       <View style={[styles.section, { backgroundColor: colors.successTint }]}>
-        <View style={styles.row}>
-          <Icon icon={CircleCheck} color="success" size={16} />
-          <AppText variant="overline" color="success">
-            We did
-          </AppText>
+        <BadgeRow>
+          <IconText icon={CircleCheck} text="We did" variant="overline" color="success" />
           <AppText variant="caption" color="textMuted" style={styles.date}>
             {formatDayAndMonth(outcome.publishedAt, clock)}
           </AppText>
-        </View>
+        </BadgeRow>
         <AppText variant="bodyBold">{outcome.weDid}</AppText>
       </View>
     </Card>
@@ -53,8 +52,6 @@ export default OutcomeCard;
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
   section: { gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.md },
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
   attribution: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.sm },
-  attributionText: { flex: 1 },
   date: { marginLeft: "auto" },
 });

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import Circle from "lucide-react-native/icons/circle";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import { useState } from "react";
 
+import { openSignIn } from "@/components/navigation/links";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import FieldError from "@/components/ui/FieldError";
@@ -22,7 +22,7 @@ const getFootnote = (poll, isFetching) => {
 const SignInPrompt = () => (
   <>
     <FieldError message="Someone has already voted on this phone. Sign in to see your vote or cast your own." />
-    <Button label="Sign in" variant="secondary" onPress={() => router.navigate("/sign-in")} />
+    <Button label="Sign in" variant="secondary" onPress={openSignIn} />
   </>
 );
 

@@ -1,17 +1,15 @@
-import { StyleSheet, View } from "react-native";
-
 import AppText from "@/components/ui/AppText";
+import BadgeRow from "@/components/ui/BadgeRow";
 import Card from "@/components/ui/Card";
-import { SPACING } from "@/constants/theme";
 
 import PollBadges from "./PollBadges";
 import PollBody from "./PollBody";
 
 const PollCard = ({ poll, isFetching }) => (
   <Card>
-    <View style={styles.badges}>
+    <BadgeRow>
       <PollBadges poll={poll} />
-    </View>
+    </BadgeRow>
     <AppText role="heading" variant="cardTitle">
       {poll.question}
     </AppText>
@@ -20,7 +18,3 @@ const PollCard = ({ poll, isFetching }) => (
 );
 
 export default PollCard;
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-});

@@ -1,26 +1,21 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useEffect } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
 import { COMPACT_FONT_SCALE } from "@/constants/theme";
+import { useAnimatedPercent } from "@/hooks/useAnimatedPercent";
 import { useColors } from "@/hooks/useColors";
 import { countVotes, getVotePercent } from "@/utils/polls";
 import { formatCount } from "@/utils/text";
 
 import PollOption, { PollOptionGroup } from "./PollOption";
 
-const GROWTH_DURATION_MS = 600;
-
 const ResultBar = ({ percent }) => {
   const colors = useColors();
-  const widthPercent = useSharedValue(0);
+  const widthPercent = useAnimatedPercent(percent);
   const widthStyle = useAnimatedStyle(() => ({ width: `${widthPercent.value}%` }));
-  useEffect(() => {
-    widthPercent.value = withTiming(percent, { duration: GROWTH_DURATION_MS });
-  }, [widthPercent, percent]);
   return (
     <Animated.View style={[styles.bar, { backgroundColor: colors.primaryTint }, widthStyle]} />
   );

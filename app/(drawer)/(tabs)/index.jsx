@@ -5,6 +5,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 
 import DeadlineRow from "@/components/calendar/DeadlineRow";
 import EventRow from "@/components/calendar/EventRow";
+import EmptyWeekState from "@/components/home/EmptyWeekState";
 import Greeting from "@/components/home/Greeting";
 import UrgentCard from "@/components/home/UrgentCard";
 import Screen from "@/components/navigation/Screen";

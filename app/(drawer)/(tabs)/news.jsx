@@ -4,8 +4,8 @@ import { useState } from "react";
 import Screen from "@/components/navigation/Screen";
 import AnnouncementCard from "@/components/news/AnnouncementCard";
 import QueryList from "@/components/query/QueryList";
-import Button from "@/components/ui/Button";
 import ChipGroup from "@/components/ui/ChipGroup";
+import NoMatchesState from "@/components/ui/NoMatchesState";
 import StateView from "@/components/ui/StateView";
 import { CATEGORIES } from "@/constants/categories";
 import { useAnnouncementList } from "@/hooks/useAnnouncements";
@@ -20,13 +20,13 @@ const NewsScreen = () => {
   const query = useAnnouncementList(category);
 
   const emptyState = category ? (
-    <StateView
+    <NoMatchesState
       icon={CATEGORIES[category].icon}
       title={`Nothing in ${CATEGORIES[category].label}`}
       message="There's no news in this category yet."
-    >
-      <Button label="Show all news" variant="secondary" onPress={() => setCategory(null)} />
-    </StateView>
+      clearLabel="Show all news"
+      onClear={() => setCategory(null)}
+    />
   ) : (
     <StateView
       icon={Megaphone}
