@@ -43,7 +43,7 @@ it("opens an event in progress with its check-in button", async () => {
   api.state.events = [buildEvent({ startAt: getOffsetTime({ minutes: -10 }) })];
   await renderApp();
 
-  await pressButton(/Tech careers fair/);
+  await pressButton(/Main Hall/);
 
   expect(screen.getByRole("button", { name: "Check in" })).toBeOnTheScreen();
 });
