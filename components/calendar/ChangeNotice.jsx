@@ -11,7 +11,7 @@ const ChangeNotice = ({ item, isBanner }) => {
   if (!message) return null;
   if (isBanner) return <Banner icon={CalendarClock} message={message} />;
   return (
-    <AppText variant="captionBold" color="warning" numberOfLines={2}>
+    <AppText variant="captionBold" color="warning" numberOfLines={3}>
       {message}
     </AppText>
   );

@@ -12,7 +12,7 @@ import Button from "@/components/ui/Button";
 import ScrollBody from "@/components/ui/ScrollBody";
 import StateView from "@/components/ui/StateView";
 import TextButton from "@/components/ui/TextButton";
-import { SPACING } from "@/constants/theme";
+import { COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { useServices } from "@/hooks/useServices";
 import { useCheckInMutation } from "@/hooks/useSubmissions";
@@ -86,7 +86,12 @@ const EventScanner = ({ eventId }) => {
           <AppText role="heading" variant="header" color="primary" isCentered>
             Scan the event code
           </AppText>
-          <AppText variant="secondary" color="textMuted" isCentered>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             Point your camera at the code shown at the venue.
           </AppText>
         </View>

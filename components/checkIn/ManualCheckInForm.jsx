@@ -60,7 +60,7 @@ const ManualCheckInForm = ({ events, initialEventId }) => {
       <TextField
         label="Check-in code"
         icon={Hash}
-        placeholder="6 letters and numbers"
+        placeholder="6 characters"
         value={codeText}
         error={showsErrors && !isCheckInCode(checkInCode) ? "Enter the 6-character code" : null}
         onChangeText={setCodeText}

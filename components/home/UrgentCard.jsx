@@ -7,29 +7,33 @@ import Card from "@/components/ui/Card";
 import Icon from "@/components/ui/Icon";
 import { CATEGORIES } from "@/constants/categories";
 import { SPACING } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useScaledWidth";
 import { createExcerpt } from "@/utils/text";
 
-const UrgentCard = ({ announcement }) => (
-  <Card
-    tone="danger"
-    onPress={() => router.navigate(`/announcements/${announcement.id}`)}
-    style={styles.card}
-  >
-    <Icon icon={CATEGORIES.urgent.icon} color="danger" size={24} />
-    <View style={styles.text}>
-      <AppText variant="overline" color="danger">
-        Urgent
-      </AppText>
-      <AppText variant="bodyBold" numberOfLines={3}>
-        {announcement.title}
-      </AppText>
-      <AppText variant="secondary" color="textMuted" numberOfLines={1}>
-        {createExcerpt(announcement.body)}
-      </AppText>
-    </View>
-    <Icon icon={ChevronRight} color="danger" size={20} />
-  </Card>
-);
+const UrgentCard = ({ announcement }) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <Card
+      tone="danger"
+      onPress={() => router.navigate(`/announcements/${announcement.id}`)}
+      style={styles.card}
+    >
+      {!isLargeText && <Icon icon={CATEGORIES.urgent.icon} color="danger" size={24} />}
+      <View style={styles.text}>
+        <AppText variant="overline" color="danger">
+          Urgent
+        </AppText>
+        <AppText variant="bodyBold" numberOfLines={3}>
+          {announcement.title}
+        </AppText>
+        <AppText variant="secondary" color="textMuted" numberOfLines={isLargeText ? 2 : 1}>
+          {createExcerpt(announcement.body)}
+        </AppText>
+      </View>
+      <Icon icon={ChevronRight} color="danger" size={20} />
+    </Card>
+  );
+};
 
 export default UrgentCard;
 

@@ -7,7 +7,7 @@ import Button from "@/components/ui/Button";
 import Hero from "@/components/ui/Hero";
 import Logo from "@/components/ui/Logo";
 import Touchable from "@/components/ui/Touchable";
-import { SPACING } from "@/constants/theme";
+import { COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useUserId } from "@/hooks/queries";
 import { useAccount } from "@/hooks/useAccount";
 import { joinDetails } from "@/utils/text";
@@ -19,10 +19,20 @@ const AccountSummary = ({ onPress }) => {
     : ["Signed in", account?.email];
   return (
     <Touchable onPress={onPress}>
-      <AppText variant="bodyBold" color="onAppBar" numberOfLines={2}>
+      <AppText
+        variant="bodyBold"
+        color="onAppBar"
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {title}
       </AppText>
-      <AppText variant="secondary" color="onAppBarMuted" numberOfLines={2}>
+      <AppText
+        variant="secondary"
+        color="onAppBarMuted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {subtitle}
       </AppText>
     </Touchable>

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import KeyboardSafeView from "@/components/ui/KeyboardSafeView";
 import { SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
@@ -11,22 +12,22 @@ import AppBar from "./AppBar";
 const Screen = ({ footer, background = "background", children, ...appBarProps }) => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   return (
-    // Android is edge-to-edge and does not resize the window, so both platforms need a behavior.
-    <KeyboardAvoidingView
-      behavior="padding"
-      // Android's hide event excludes the system bars from screenY, which would leave padding behind.
-      enabled={isKeyboardVisible}
-      style={[styles.fill, { backgroundColor: colors[background] }]}
-    >
+    <KeyboardSafeView style={[styles.fill, { backgroundColor: colors[background] }]}>
       <AppBar {...appBarProps} />
       <View style={styles.fill}>{children}</View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            { borderColor: colors.border, paddingBottom: bottomInset + SPACING.md },
+          ]}
+        >
+          {footer}
+        </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 };
 
@@ -34,5 +35,10 @@ export default Screen;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });

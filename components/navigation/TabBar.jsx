@@ -58,7 +58,7 @@ const TabButton = ({ label, icon, isRaised, isSelected, onPress }) => {
             variant={isSelected ? "captionBold" : "caption"}
             color={color}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
           >
             {label}
           </AppText>

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import AppText from "@/components/ui/AppText";
-import TextButton from "@/components/ui/TextButton";
+import ActionMessage from "@/components/ui/ActionMessage";
+import KeyboardSafeView from "@/components/ui/KeyboardSafeView";
 import { RADII, SPACING } from "@/constants/theme";
 import { useAccessibilityAnnouncement } from "@/hooks/useAccessibilityAnnouncement";
 import { useColors } from "@/hooks/useColors";
@@ -29,30 +29,30 @@ const ToastHost = () => {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-
   const handleActionPress = () => {
     hideToast();
     toast.action.onPress();
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.host}>
-      <View
-        style={[
-          styles.toast,
-          !toast.action && styles.inert,
-          { backgroundColor: colors.text, marginBottom: insets.bottom + BOTTOM_OFFSET },
-        ]}
-      >
-        <AppText role="alert" variant="secondary" color="background" style={styles.message}>
-          {toast.message}
-        </AppText>
-        {toast.action && (
-          <TextButton label={toast.action.label} color="background" onPress={handleActionPress} />
-        )}
-      </View>
-    </KeyboardAvoidingView>
+    <KeyboardSafeView style={styles.host}>
+      {toast && (
+        <View
+          style={[
+            styles.toast,
+            !toast.action && styles.inert,
+            { backgroundColor: colors.text, marginBottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
+        >
+          <ActionMessage
+            role="alert"
+            message={toast.message}
+            color="background"
+            action={toast.action && { label: toast.action.label, onPress: handleActionPress }}
+          />
+        </View>
+      )}
+    </KeyboardSafeView>
   );
 };
 
@@ -62,12 +62,9 @@ const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFillObject, justifyContent: "flex-end", pointerEvents: "box-none" },
   toast: {
     flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
   },
   inert: { pointerEvents: "none" },
-  message: { flex: 1, paddingVertical: 14 },
 });

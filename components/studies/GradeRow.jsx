@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
 import Badge from "@/components/ui/Badge";
 import ListRow from "@/components/ui/ListRow";
 import Tile from "@/components/ui/Tile";
-import { COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/useClock";
+import { useIsLargeText } from "@/hooks/useScaledWidth";
 import { formatDayAndMonth } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
@@ -19,7 +20,7 @@ const GradeRow = ({ grade, showsModule, onPress }) => {
   const subtitle = joinDetails(showsModule && moduleCode, `Released ${releaseDate}`);
   const isLongLetter = letter.length > MAX_TILE_LETTER_LENGTH;
   const spokenParts = [assessment, `${score} out of 100`, letter && `grade ${letter}`, subtitle];
-  const isLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isLargeText = useIsLargeText();
 
   const result = (
     <View style={styles.result}>

@@ -4,7 +4,7 @@ import Layers from "lucide-react-native/icons/layers";
 import Library from "lucide-react-native/icons/library";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Lock from "lucide-react-native/icons/lock";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
@@ -13,17 +13,18 @@ import Tile from "@/components/ui/Tile";
 import { SPACING } from "@/constants/theme";
 import { useUserId } from "@/hooks/queries";
 import { useModules } from "@/hooks/useModules";
+import { useScaledWidth } from "@/hooks/useScaledWidth";
 import { useLatestGrade } from "@/hooks/useStudentRecord";
 import { useDueTasks } from "@/hooks/useTasks";
 import { formatGrade } from "@/utils/studies";
+import { formatCount } from "@/utils/text";
 
-// Below this many points of width for each unit of font scale, two columns would break a title.
+// Below this scaled width, two columns would break a title.
 const MIN_TWO_COLUMN_WIDTH = 280;
 
 const SectionTile = ({ href, title, summary, icon, tone, isPrivate }) => {
   const isLocked = useUserId() === null && isPrivate;
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? "40%" : "100%";
+  const flexBasis = useScaledWidth() >= MIN_TWO_COLUMN_WIDTH ? "40%" : "100%";
   return (
     <Card onPress={() => router.navigate(href)} style={[styles.tile, { flexBasis }]}>
       <View style={styles.icons}>
@@ -65,7 +66,7 @@ const StudiesTiles = () => {
       <SectionTile
         href="/modules"
         title="Modules"
-        summary={moduleCount ? `${moduleCount} over two years` : "The curriculum"}
+        summary={moduleCount ? formatCount(moduleCount, "module") : "The curriculum"}
         icon={Layers}
       />
       <SectionTile

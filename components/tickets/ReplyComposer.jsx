@@ -61,7 +61,7 @@ const ReplyComposer = ({ ticket }) => {
           <TextField
             multiline
             aria-label="Reply"
-            placeholder="Write a reply"
+            placeholder="Your reply"
             value={inputText}
             rows={inputText ? undefined : 1}
             readOnly={isSending}

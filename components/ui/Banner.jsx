@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
-import AppText from "./AppText";
+import ActionMessage from "./ActionMessage";
 import Icon from "./Icon";
-import TextButton from "./TextButton";
 
 /** A tinted note. `action` holds the props of a TextButton. */
 const Banner = ({ message, icon, tone = "warning", action }) => {
@@ -13,10 +12,7 @@ const Banner = ({ message, icon, tone = "warning", action }) => {
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon icon={icon} color={tone} size={18} />
-      <AppText variant="secondary" color={tone} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <TextButton color={tone} {...action} />}
+      <ActionMessage message={message} color={tone} action={action} />
     </View>
   );
 };
@@ -31,5 +27,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.field,
   },
-  message: { flex: 1, paddingVertical: 10 },
 });

@@ -36,6 +36,7 @@ const FieldFrame = ({ label, icon, error, counter, variant = "editable", isFocus
           styles.outline,
           { backgroundColor: colors[fill], borderColor: colors[error ? errorColor : outline] },
           isFocused && FOCUS_RING_STYLE,
+          isFocused && error && { outlineWidth: 1, outlineColor: colors[errorColor] },
         ]}
       >
         {icon && <Icon icon={icon} size={20} />}
@@ -68,6 +69,6 @@ const styles = StyleSheet.create({
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.field,
   },
-  footer: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
   counter: { marginLeft: "auto", flexShrink: 0 },
 });

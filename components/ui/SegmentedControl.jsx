@@ -26,7 +26,8 @@ const SegmentedControl = ({ label, options, value, onChange, role = "tab" }) => 
             role={role}
             {...{ [stateProp]: isSelected }}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            // Only a label of several words can wrap without splitting a word.
+            style={[styles.target, option.label.includes(" ") && styles.wrappingTarget]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
               <AppText
@@ -54,11 +55,12 @@ const styles = StyleSheet.create({
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.card,
   },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
+  target: { flexGrow: 1, paddingVertical: 3 },
+  wrappingTarget: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: 8,
     overflow: "hidden",
   },
