@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import IdCard from "lucide-react-native/icons/id-card";
 import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 
 import CheckInWindowNotice from "@/components/checkIn/CheckInWindowNotice";
 import EventSummaryRow from "@/components/checkIn/EventSummaryRow";
@@ -13,6 +14,7 @@ import RowGroup from "@/components/ui/RowGroup";
 import ScrollBody from "@/components/ui/ScrollBody";
 import StateView from "@/components/ui/StateView";
 import Tile from "@/components/ui/Tile";
+import { SPACING } from "@/constants/theme";
 import { useUserId } from "@/hooks/queries";
 import { useAccessibilityAnnouncement } from "@/hooks/useAccessibilityAnnouncement";
 import { useClock } from "@/hooks/useClock";
@@ -64,18 +66,24 @@ const SubmissionResult = ({ submission, isReopened }) => {
       <ScrollBody>
         {isCheckIn && <CheckInWindowNotice submission={submission} />}
         <StateView {...result}>
-          <RowGroup>
-            {isCheckIn ? (
-              <EventSummaryRow eventId={submission.eventId} fallbackTitle={submission.title} />
-            ) : (
-              <ListRow title={submission.title} leading={<Tile tone="violet" icon={BookOpen} />} />
-            )}
-            <ListRow
-              title={submission.studentId}
-              subtitle={`${getTimeLabel(submission)} ${formatDayAndTime(submission.recordedAt, clock)}`}
-              leading={<Tile icon={IdCard} />}
-            />
-          </RowGroup>
+          <View style={styles.summary}>
+            <RowGroup>
+              {isCheckIn ? (
+                <EventSummaryRow eventId={submission.eventId} fallbackTitle={submission.title} />
+              ) : (
+                <ListRow
+                  isTruncated
+                  title={submission.title}
+                  leading={<Tile tone="violet" icon={BookOpen} />}
+                />
+              )}
+              <ListRow
+                title={submission.studentId}
+                subtitle={`${getTimeLabel(submission)} ${formatDayAndTime(submission.recordedAt, clock)}`}
+                leading={<Tile icon={IdCard} />}
+              />
+            </RowGroup>
+          </View>
         </StateView>
       </ScrollBody>
     </Screen>
@@ -83,3 +91,8 @@ const SubmissionResult = ({ submission, isReopened }) => {
 };
 
 export default SubmissionResult;
+
+const styles = StyleSheet.create({
+  // Cancels the padding of StateView, which aligns the card with the footer's button.
+  summary: { marginHorizontal: -SPACING.lg },
+});

@@ -9,6 +9,7 @@ const EventSummaryRow = ({ eventId, fallbackTitle = "Event check-in" }) => {
   const event = useEvent(eventId).data;
   return (
     <ListRow
+      isTruncated
       title={event?.title ?? fallbackTitle}
       subtitle={event?.venue}
       leading={<Tile tone="teal" icon={CalendarDays} />}

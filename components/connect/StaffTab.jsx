@@ -41,7 +41,11 @@ const StaffTab = () => {
     <QueryList
       query={query}
       items={contacts}
-      header={<SearchField label="Search staff" value={searchText} onChangeText={setSearchText} />}
+      header={
+        query.data?.length > 0 && (
+          <SearchField label="Search staff" value={searchText} onChangeText={setSearchText} />
+        )
+      }
       renderItem={renderContact}
       emptyState={emptyState}
     />

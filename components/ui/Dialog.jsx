@@ -60,7 +60,7 @@ const Dialog = ({
 export default Dialog;
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: SPACING.xl },
+  overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: SPACING.lg },
   dialog: {
     flexGrow: 0,
     width: "100%",

@@ -1,16 +1,13 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleDot from "lucide-react-native/icons/circle-dot";
 import { useState } from "react";
 
 import { openSignIn } from "@/components/navigation/links";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import FieldError from "@/components/ui/FieldError";
-import Icon from "@/components/ui/Icon";
 import { useUserId } from "@/hooks/queries";
 import { useVoteSubmission } from "@/hooks/usePolls";
 
-import PollOption, { PollOptionGroup } from "./PollOption";
+import PollOption, { PollOptionGroup, RadioIndicator } from "./PollOption";
 import SubmissionError from "./SubmissionError";
 
 const getFootnote = (poll, isFetching) => {
@@ -50,10 +47,7 @@ const PollBallot = ({ poll, isFetching }) => {
             label={label}
             isChecked={id === selectedOptionId}
             leading={
-              <Icon
-                icon={id === selectedOptionId ? CircleDot : Circle}
-                color={poll.canVote ? "primary" : "border"}
-              />
+              <RadioIndicator isChecked={id === selectedOptionId} isDisabled={!poll.canVote} />
             }
             disabled={!poll.canVote || submission.isPending}
             onPress={() => setSelectedOptionId(id)}

@@ -11,6 +11,12 @@ export const PollOptionGroup = ({ poll, children }) => (
   </View>
 );
 
+export const RadioIndicator = ({ isChecked, isDisabled }) => {
+  const colors = useColors();
+  const borderColor = isDisabled ? colors.border : colors.primary;
+  return <View style={[styles.radio, isChecked && styles.checkedRadio, { borderColor }]} />;
+};
+
 /** A radio button of a ballot or of its results. `background` is drawn behind the content. */
 const PollOption = ({ label, isChecked, background, leading, trailing, ...touchableProps }) => {
   const colors = useColors();
@@ -46,4 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   label: { flex: 1 },
+  radio: { width: 22, height: 22, borderWidth: OUTLINE_WIDTH, borderRadius: 11 },
+  checkedRadio: { borderWidth: 7 },
 });

@@ -39,7 +39,7 @@ const EventScreen = () => {
   const clock = useClock();
   const { id } = useLocalSearchParams();
   const query = useEvent(id);
-  const canCheckIn = getAvailableData(query) && getCheckInStatus(query.data, clock) !== "closed";
+  const checkInStatus = getAvailableData(query) ? getCheckInStatus(query.data, clock) : "closed";
 
   const renderHero = (event) => (
     <DetailHero title={event.title}>
@@ -51,10 +51,11 @@ const EventScreen = () => {
     <Screen
       title="Event"
       footer={
-        canCheckIn && (
+        checkInStatus !== "closed" && (
           <Button
             label="Check in"
             icon={ScanLine}
+            variant={checkInStatus === "open" ? "primary" : "secondary"}
             onPress={() => router.navigate(`/events/${id}/check-in`)}
           />
         )
