@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   // Keeps the 44-point target from making the heading taller than one without an action.
-  action: { marginVertical: -10 },
+  action: { marginVertical: -10, marginLeft: "auto" },
 });

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     borderRadius: 8,
     overflow: "hidden",
   },

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { DISABLED_OPACITY } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { useIsLargeText } from "@/hooks/useScaledWidth";
 
 import ListRow from "./ListRow";
 
@@ -14,23 +15,26 @@ const ToggleRow = ({ isOn, isDisabled = false, onToggle, ...rowProps }) => {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
+  const isLargeText = useIsLargeText();
+  const track = (
+    <View
+      style={[
+        styles.track,
+        { backgroundColor: isOn ? colors.primary : colors.switchTrack },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, thumbStyle]} />
+    </View>
+  );
   return (
     <ListRow
       role="switch"
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onToggle(!isOn)}
-      trailing={
-        <View
-          style={[
-            styles.track,
-            { backgroundColor: isOn ? colors.primary : colors.switchTrack },
-            isDisabled && styles.disabled,
-          ]}
-        >
-          <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, thumbStyle]} />
-        </View>
-      }
+      trailing={isLargeText ? null : track}
+      badge={isLargeText && track}
       {...rowProps}
     />
   );
