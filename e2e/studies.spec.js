@@ -6,13 +6,9 @@ import {
   STUDENT_ID,
 } from "./support/collegeRecords";
 import { expect, test } from "./support/fixtures";
+import { openDrawerLink } from "./support/page";
 
 const RELEASED_AT = getOffsetTime({ days: -1 });
-
-const openDrawerLink = async (page, name) => {
-  await page.getByRole("button", { name: "Open menu" }).click();
-  await page.getByRole("link", { name }).click();
-};
 
 test("acceptance 1: a guest's Home leads with the urgent item, and Grades asks for a sign-in", async ({
   page,

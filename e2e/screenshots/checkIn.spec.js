@@ -1,17 +1,16 @@
 import { test as baseTest, expect, LONG_TITLE } from "./fixtures";
 import { getOffsetTime, STUDENT_EMAIL } from "../support/api";
 import { cameraFixtures } from "../support/camera";
+import { pressButton, waitForText } from "../support/page";
 
 const test = baseTest.extend(cameraFixtures).extend({
   /** captureState(name, text) captures the screen once it shows text. */
   captureState: ({ page, capture }, provide) =>
     provide(async (name, text) => {
-      await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+      await waitForText(page, text);
       await capture(name);
     }),
 });
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 const createEvent = (staff, title, startHour) =>
   staff.post("/admin/events", {
@@ -61,6 +60,19 @@ test("scanner with another kind of QR code", async ({
   await setCameraImage((await server.runCommand("python", "-c", script)).stdout);
   await openApp("/check-in");
   await captureState("check-in-scanner-invalid", /Code not recognised/);
+});
+
+test("camera in use by another app", async ({ page, openApp, setCameraImage, captureState }) => {
+  await setCameraImage("");
+  await openApp("/check-in");
+  await expect(page.getByRole("switch", { name: "Torch" })).toBeVisible();
+  await pressButton(page, "History");
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("Device in use", "NotReadableError"));
+  });
+  await pressButton(page, "Back");
+  await captureState("check-in-camera-failed", "Camera didn't start");
 });
 
 test("manual check-in", async ({ page, context, staff, openApp, captureState }) => {

@@ -1,5 +1,6 @@
 import { expect, LONG_TITLE, test } from "./fixtures";
 import { getOffsetTime, signInThroughApi, STAFF_EMAIL, STUDENT_EMAIL } from "../support/api";
+import { suspendRequests } from "../support/page";
 
 const TABS = { home: "/", news: "/news", calendar: "/calendar" };
 
@@ -14,9 +15,7 @@ for (const [name, path] of Object.entries(TABS)) {
   });
 
   test(`${name}: loading and failed`, async ({ page, server, openApp, capture }) => {
-    let failRequests;
-    const failure = new Promise((resolve) => (failRequests = resolve));
-    await page.route(`${server.url}/**`, (route) => failure.then(() => route.abort()));
+    const failRequests = await suspendRequests(page, `${server.url}/**`);
     await openApp(path);
     await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
     await capture(`${name}-loading`);
@@ -62,7 +61,7 @@ for (const [name, title] of Object.entries({
 })) {
   test(`${name} detail`, async ({ page, openApp, capture }) => {
     await openApp();
-    await page.getByRole("button", { name: title }).click();
+    await page.getByText(title, { exact: true }).click();
     await expect(page.getByRole("heading", { name: title })).toBeVisible();
     await capture(name);
   });
@@ -96,3 +95,12 @@ for (const [name, path, text] of [
     await capture(name);
   });
 }
+
+test("crash", async ({ page, server, openApp, capture }) => {
+  await page.route(`${server.url}/announcements*`, (route) =>
+    route.fulfill({ json: { items: [{ id: "malformed" }], nextCursor: null } }),
+  );
+  await openApp("/news");
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await capture("crash");
+});

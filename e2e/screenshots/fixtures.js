@@ -16,6 +16,18 @@ const applyColorScheme = async (page, colorScheme) => {
   await page.locator(selector).first().waitFor({ state: "detached" });
 };
 
+// react-native-web's useColorScheme resubscribes on every render, so a component that renders between
+// two listener calls misses the change. One listener that calls all the others prevents that.
+const batchColorSchemeListeners = () => {
+  const matchMedia = window.matchMedia.bind(window);
+  const schemeQuery = matchMedia("(prefers-color-scheme: dark)");
+  const listeners = new Set();
+  schemeQuery.onchange = (event) => [...listeners].forEach((listener) => listener(event));
+  schemeQuery.addListener = (listener) => listeners.add(listener);
+  schemeQuery.removeListener = (listener) => listeners.delete(listener);
+  window.matchMedia = (media) => (media === schemeQuery.media ? schemeQuery : matchMedia(media));
+};
+
 const waitForFrames = (page) =>
   page.evaluate(async () => {
     for (let frameIndex = 0; frameIndex < 6; frameIndex += 1)
@@ -30,8 +42,9 @@ export const test = baseTest.extend({
   contextOptions: { reducedMotion: "reduce" },
 
   /** capture(name) writes screenshots/<name>.<light or dark>.<320 or 390>.png. */
-  capture: async ({ page }, provide) =>
-    provide(async (name, viewports = VIEWPORTS) => {
+  capture: async ({ page }, provide) => {
+    await page.addInitScript(batchColorSchemeListeners);
+    await provide(async (name, viewports = VIEWPORTS) => {
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
         await waitForFrames(page);
@@ -44,5 +57,6 @@ export const test = baseTest.extend({
           });
         }
       }
-    }),
+    });
+  },
 });

@@ -1,4 +1,4 @@
-import { expect, LONG_TITLE, test } from "./fixtures";
+import { LONG_TITLE, test } from "./fixtures";
 import { getOffsetTime, STUDENT_EMAIL, UNLINKED_EMAIL } from "../support/api";
 import {
   createModule,
@@ -6,6 +6,7 @@ import {
   importStudentList,
   STUDENT_ID,
 } from "../support/collegeRecords";
+import { pressButton, suspendRequests, waitForText } from "../support/page";
 
 const BUTTON_NAMES = {
   progress: /^Your progress/,
@@ -13,11 +14,6 @@ const BUTTON_NAMES = {
   modules: /^Modules/,
   resources: /^Resources/,
 };
-
-const waitForText = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
 
 /** Opens each screen from Studies, and captures it as `${screenName}-${stateName}`. */
 const captureScreens = async ({ page, capture }, stateName, expectedTextsByScreen) => {
@@ -80,9 +76,7 @@ test("grades: stale sync", async ({ page, openApp, capture }) => {
 });
 
 test("studies: loading and failed", async ({ page, server, openApp, capture }) => {
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route(`${server.url}/**`, (route) => failure.then(() => route.abort()));
+  const failRequests = await suspendRequests(page, `${server.url}/**`);
   await openApp("/studies", { email: STUDENT_EMAIL });
   await captureScreens({ page, capture }, "loading", {
     studies: "Your results",

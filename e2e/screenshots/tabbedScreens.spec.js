@@ -1,4 +1,5 @@
 import { expect, test } from "./fixtures";
+import { suspendRequests } from "../support/page";
 
 const TAB_LABELS_BY_SCREEN = {
   voice: { polls: "Polls", outcomes: "You said, we did" },
@@ -24,9 +25,7 @@ for (const [screenName, tabLabels] of Object.entries(TAB_LABELS_BY_SCREEN)) {
 
   test(`${screenName}: loading, failed and empty`, async ({ page, server, openApp, capture }) => {
     await server.resetDatabase("empty");
-    let failRequests;
-    const failure = new Promise((resolve) => (failRequests = resolve));
-    await page.route(`${server.url}/**`, (route) => failure.then(() => route.abort()));
+    const failRequests = await suspendRequests(page, `${server.url}/**`);
     await openApp(`/${screenName}`);
     await captureTabs({ page, capture }, "loading", page.getByRole("progressbar"));
     failRequests();

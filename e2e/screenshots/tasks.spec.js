@@ -1,7 +1,6 @@
 import { expect, LONG_TITLE, test } from "./fixtures";
 import { getOffsetTime, STUDENT_EMAIL, UNLINKED_EMAIL } from "../support/api";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
+import { pressButton, suspendRequests } from "../support/page";
 
 test("tasks: list, details and forms", async ({ page, openApp, capture }) => {
   await openApp("/tasks", { email: STUDENT_EMAIL });
@@ -62,9 +61,7 @@ test("tasks: guest, loading, failed and empty", async ({ page, openApp, capture 
   await openApp("/tasks");
   await expect(page.getByText("Sign in to see your tasks")).toBeVisible();
   await capture("tasks-guest");
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route(/\/me\/tasks/, (route) => failure.then(() => route.abort()));
+  const failRequests = await suspendRequests(page, /\/me\/tasks/);
   await openApp("/tasks", { email: UNLINKED_EMAIL });
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await capture("tasks-loading");

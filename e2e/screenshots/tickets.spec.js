@@ -1,14 +1,7 @@
 import { expect, LONG_TITLE, test } from "./fixtures";
 import { signInThroughApi, STUDENT_EMAIL, UNLINKED_EMAIL } from "../support/api";
+import { suspendRequests } from "../support/page";
 import { attachFile, createTicket, fillTicketForm, postReply } from "../support/tickets";
-
-/** Leaves the requests to url pending, and resolves with a function that fails them. */
-const suspendRequests = async (page, url) => {
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route(url, (route) => failure.then(() => route.abort()));
-  return failRequests;
-};
 
 test("ticket list and thread", async ({ page, context, openApp, capture }) => {
   await openApp("/tickets", { email: STUDENT_EMAIL });
