@@ -2,7 +2,8 @@
 
 import csv
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
+from functools import cache, partial
 from io import BytesIO, StringIO
 from itertools import islice
 from pathlib import Path
@@ -10,7 +11,7 @@ from typing import Any, NamedTuple
 from zipfile import BadZipFile, ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
+from openpyxl import Workbook, load_workbook
 
 from homerow.college_records.columns import HEADER_SEARCH_ROW_COUNT, Column, count_mentioned_columns
 from homerow.college_records.findings import InvalidFileError
@@ -93,28 +94,32 @@ def read_workbook(content: bytes) -> list[Sheet]:
             # Export libraries set this flag and store 0, or nothing, as each formula's result.
             # openpyxl reports the flag as set when it is absent.
             is_calculated = b'fullCalcOnLoad="1"' not in archive.read("xl/workbook.xml")
-        # openpyxl loads either the formulas or their results.
         formulas = load_workbook(BytesIO(content), read_only=True)
-        results = load_workbook(BytesIO(content), read_only=True, data_only=True)
     except (BadZipFile, KeyError) as error:
         raise InvalidFileError(UNREADABLE_FILE_MESSAGE) from error
+    # openpyxl loads either the formulas or their results, which only a formula cell needs.
+    load_results = cache(partial(load_workbook, BytesIO(content), read_only=True, data_only=True))
     return [
-        Sheet(sheet.title, read_worksheet_rows(sheet, results[sheet.title], is_calculated))
+        Sheet(sheet.title, read_worksheet_rows(sheet, load_results, is_calculated))
         for sheet in formulas.worksheets
         if sheet.sheet_state == "visible"
     ]
 
 
-def read_worksheet_rows(
-    formula_sheet: Any, result_sheet: Any, is_calculated: bool
-) -> Iterator[tuple[int, list[str]]]:
+def enumerate_rows(worksheet: Any) -> Iterator[tuple[int, Any]]:
     # Some exporters declare too small a range, and openpyxl would drop the cells outside it.
-    formula_sheet.reset_dimensions()
-    result_sheet.reset_dimensions()
-    result_rows = enumerate(result_sheet.iter_rows(), 1)
-    for row_number, cells in enumerate(formula_sheet.iter_rows(), 1):
+    worksheet.reset_dimensions()
+    return enumerate(worksheet.iter_rows(), 1)
+
+
+def read_worksheet_rows(
+    formula_sheet: Any, load_results: Callable[[], Workbook], is_calculated: bool
+) -> Iterator[tuple[int, list[str]]]:
+    result_rows = None
+    for row_number, cells in enumerate_rows(formula_sheet):
         texts = [format_cell(cell) for cell in cells]
         if formula_indexes := [index for index, cell in enumerate(cells) if cell.data_type == "f"]:
+            result_rows = result_rows or enumerate_rows(load_results()[formula_sheet.title])
             results = next(row for number, row in result_rows if number == row_number)
             for index in formula_indexes:
                 texts[index] = format_formula_result(results[index], is_calculated)
