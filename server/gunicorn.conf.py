@@ -1,13 +1,12 @@
 """gunicorn settings. The app is not preloaded, so gevent patches before psycopg is imported."""
 
-import gc
 import os
-import resource
 
 from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
 
 from homerow.config import load_settings
+from homerow.core.open_files import raise_open_file_limit
 
 wsgi_app = "wsgi:app"
 bind = f"127.0.0.1:{os.environ.get('PORT') or 8000}"
@@ -27,13 +26,6 @@ def on_starting(server: Arbiter) -> None:
     raise_open_file_limit(2 * server.cfg.worker_connections)
 
 
-def raise_open_file_limit(file_count: int) -> None:
-    """Raise the soft limit, whose usual default of 1,024 is below worker_connections."""
-    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
-    if soft_limit < file_count:
-        resource.setrlimit(resource.RLIMIT_NOFILE, (min(file_count, hard_limit), hard_limit))
-
-
 def post_worker_init(worker: Worker) -> None:
     # Imported here, after gevent has patched the worker.
     from homerow.jobs import start_scheduler
@@ -41,5 +33,3 @@ def post_worker_init(worker: Worker) -> None:
     # After a syntax error under --reload, worker.wsgi is gunicorn's own error page.
     if getattr(worker.wsgi, "name", None) == "homerow" and not worker.wsgi.config["REDIS_URL"]:
         start_scheduler(worker.wsgi)
-    # Objects created at import live until exit, so garbage collections need not traverse them.
-    gc.freeze()

@@ -40,7 +40,6 @@ def create_app(settings: Settings, mailer: Mailer = send_smtp_message) -> Flask:
     # iOS drops the Authorization header on a redirect, so routing never redirects.
     app.url_map.strict_slashes = False
     app.url_map.merge_slashes = False
-    app.json.sort_keys = False  # type: ignore[attr-defined]
     app.session_interface = ConsoleSessionInterface()
     app.extensions["mailer"] = mailer
 

@@ -2,7 +2,7 @@ from functools import wraps
 from typing import Any
 from uuid import UUID
 
-from flask import Response, request, send_from_directory
+from flask import Response, send_from_directory
 from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
@@ -21,10 +21,9 @@ from homerow.attachments.schemas import (
 from homerow.attachments.storage import get_attachment_directory
 from homerow.attachments.validation import MAX_FILE_BYTES, AttachmentTooLargeError
 from homerow.core.openapi import document_errors
+from homerow.core.request_input import set_upload_limit
 from homerow.core.schemas import Values
 from homerow.extensions import db
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 blueprint = Blueprint("attachments", __name__)
 
@@ -34,7 +33,7 @@ def allow_file_body(view: View) -> View:
 
     @wraps(view)
     def call_view(*args: Any, **kwargs: Any) -> Any:
-        request.max_content_length = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+        set_upload_limit(MAX_FILE_BYTES)
         try:
             return view(*args, **kwargs)
         except RequestEntityTooLarge as error:

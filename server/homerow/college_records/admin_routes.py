@@ -11,11 +11,11 @@ from homerow.college_records.operations import describe_failure, import_file, li
 from homerow.college_records.schemas import ImportOptionsSchema, ImportRunSchema, ImportUploadSchema
 from homerow.college_records.sheets import MAX_FILE_BYTES
 from homerow.core.pagination import Page
+from homerow.core.request_input import set_upload_limit
 from homerow.core.schemas import CursorQuerySchema, create_page_schema
 from homerow.core.staff_api import create_staff_blueprint
 from homerow.errors import ApiError
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 ERRORS_BY_OUTCOME = {
     ImportOutcome.REJECTED: ("import_file_invalid", "file has faults, so nothing was imported"),
     ImportOutcome.UNCONFIRMED: (
@@ -30,7 +30,7 @@ blueprint = create_staff_blueprint("imports")
 @blueprint.before_request
 def raise_upload_limit() -> None:
     if request.method == "POST":
-        request.max_content_length = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+        set_upload_limit(MAX_FILE_BYTES)
 
 
 @blueprint.post("/imports/<any(students, grades, progress):kind>")

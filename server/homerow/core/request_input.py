@@ -11,6 +11,8 @@ from homerow.accounts.access import find_request_user
 from homerow.errors import ApiError
 from homerow.extensions import db
 
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
 
 @Blueprint.ARGUMENTS_PARSER.location_loader("json")
 def load_json_body(request: Request, schema: Schema) -> Any:
@@ -39,6 +41,11 @@ def buffer_request_body() -> None:
     request.max_content_length = max_byte_count + 1
     if len(request.get_data()) > max_byte_count:
         raise RequestEntityTooLarge
+
+
+def set_upload_limit(max_file_bytes: int) -> None:
+    """Allow the request a body of one file. Call before the body is parsed."""
+    request.max_content_length = max_file_bytes + MULTIPART_OVERHEAD_BYTES
 
 
 def register_request_input(app: Flask) -> None:

@@ -22,21 +22,21 @@ def device(client):
 
 @pytest.fixture
 def post_announcement(client, staff_headers):
-    def post(**values):
+    def send_announcement(**values):
         body = {"title": "Lab 2 is closed", "body": "Use room B14.", "category": "urgent", **values}
         return client.post("/admin/announcements", json=body, headers=staff_headers).json["id"]
 
-    return post
+    return send_announcement
 
 
 @pytest.fixture
 def edit_record(client, staff_headers):
-    def edit(collection, record_id, **values):
+    def send_edit(collection, record_id, **values):
         path = f"/admin/{collection}/{record_id}"
         body = client.get(path, headers=staff_headers).json | values
         return client.put(path, json=body, headers=staff_headers)
 
-    return edit
+    return send_edit
 
 
 @pytest.fixture
