@@ -2,6 +2,7 @@ import { useCameraPermissions } from "expo-camera";
 import { router, useIsFocused } from "expo-router";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import Keyboard from "lucide-react-native/icons/keyboard";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -75,7 +76,7 @@ const EventScanner = ({ eventId }) => {
           title="Camera didn't start"
           message="Close any other app that's using it, or type the code shown at the venue."
         >
-          <Button label="Try again" onPress={() => setHasMountError(false)} />
+          <Button label="Try again" icon={RotateCw} onPress={() => setHasMountError(false)} />
           {manualEntryButton}
         </StateView>
       );

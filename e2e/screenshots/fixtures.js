@@ -16,16 +16,12 @@ const applyColorScheme = async (page, colorScheme) => {
   await page.locator(selector).first().waitFor({ state: "detached" });
 };
 
-// react-native-web's useColorScheme resubscribes on every render, so a component that renders between
-// two listener calls misses the change. One listener that calls all the others prevents that.
-const batchColorSchemeListeners = () => {
+// Chromium drops a MediaQueryList's change event if `matches` is read before the next frame, and
+// react-native-web reads it on every render. Reading it from a second list preserves the event.
+const preserveMediaChangeEvents = () => {
   const matchMedia = window.matchMedia.bind(window);
-  const schemeQuery = matchMedia("(prefers-color-scheme: dark)");
-  const listeners = new Set();
-  schemeQuery.onchange = (event) => [...listeners].forEach((listener) => listener(event));
-  schemeQuery.addListener = (listener) => listeners.add(listener);
-  schemeQuery.removeListener = (listener) => listeners.delete(listener);
-  window.matchMedia = (media) => (media === schemeQuery.media ? schemeQuery : matchMedia(media));
+  window.matchMedia = (media) =>
+    Object.defineProperty(matchMedia(media), "matches", { get: () => matchMedia(media).matches });
 };
 
 const waitForFrames = (page) =>
@@ -43,7 +39,7 @@ export const test = baseTest.extend({
 
   /** capture(name) writes screenshots/<name>.<light or dark>.<320 or 390>.png. */
   capture: async ({ page }, provide) => {
-    await page.addInitScript(batchColorSchemeListeners);
+    await page.addInitScript(preserveMediaChangeEvents);
     await provide(async (name, viewports = VIEWPORTS) => {
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
