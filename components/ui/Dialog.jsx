@@ -35,6 +35,7 @@ const Dialog = ({
     >
       <ScrollView
         alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
         style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.primary }]}
       >
         <StateView icon={icon} tone="danger" titleColor="primary" title={title} message={message}>
@@ -61,6 +62,7 @@ export default Dialog;
 
 const styles = StyleSheet.create({
   overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: SPACING.lg },
+  content: { paddingTop: SPACING.sm },
   dialog: {
     flexGrow: 0,
     width: "100%",
