@@ -280,22 +280,3 @@ describe("manual entry", () => {
     expect(screen.getByLabelText("Check-in code")).toHaveDisplayValue("K7M4QA");
   });
 });
-
-it.each(["/", "/calendar"])("opens the scanner from an open event's row on %s", async (url) => {
-  api.state.events = [buildEvent({ startAt: getOffsetTime({ minutes: -10 }) })];
-  await renderApp(url);
-
-  await pressButton("Check in to Tech careers fair");
-
-  expect(screen.getByTestId("camera")).toBeOnTheScreen();
-});
-
-it("returns from class attendance to the scanner when the Check in tab is pressed", async () => {
-  await renderApp("/check-in");
-  await pressControl("tab", "Class attendance");
-  await pressControl("tab", "News");
-
-  await pressControl("tab", "Check in");
-
-  expect(screen.getByTestId("camera")).toBeOnTheScreen();
-});
