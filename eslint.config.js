@@ -6,7 +6,7 @@ const globals = require("globals");
 const LAYERS = [
   ["./tests", "./e2e", "./benchmarks"],
   ["./dev"],
-  ["./index.js", "./AppRoot.jsx"],
+  ["./index.js", "./phoneServices.js", "./AppRoot.jsx"],
   ["./app"],
   ["./components", "./hooks"],
   ["./stores"],

@@ -1,7 +1,7 @@
 import { openSettings } from "expo-linking";
 
 import DueDatePicker from "@/components/tasks/DueDatePicker";
-import { pickAttachments } from "@/services/attachmentPicker";
+import { deleteAttachmentCopies, pickAttachments } from "@/services/attachmentPicker";
 import { defineBackgroundTask } from "@/services/backgroundTask";
 import { createNotificationService } from "@/services/notifications";
 import { runBackgroundRefresh } from "@/stores/backgroundRefresh";
@@ -16,6 +16,7 @@ export const createPhoneServices = (pushService) => {
     ),
     openSystemSettings: openSettings,
     pickAttachments,
+    deleteAttachmentCopies,
     DueDatePicker,
   };
 };

@@ -43,6 +43,7 @@ const createPreviewServices = () => {
     backgroundTask: { setEnabled: async () => {} },
     openSystemSettings: () => showToast("On a phone, this opens Settings."),
     pickAttachments: pickPreviewAttachments,
+    deleteAttachmentCopies: () => {},
     DueDatePicker: PreviewDueDatePicker,
   };
 };

@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { getAttachmentUrl } from "@/services/api/attachments";
-import { addAttachments } from "@/stores/ticketDrafts";
+import { addAttachments, useTicketDraftStore } from "@/stores/ticketDrafts";
 import { showToast } from "@/stores/toast";
 
+import { useUserId } from "./queries";
 import { useServices } from "./useServices";
 
 /** Returns a function that opens the file picker and adds its selection to the draft. */
@@ -20,3 +22,15 @@ export const useAttachmentPicker = (draftKey) => {
 
 /** A mutation, because a signed URL expires and must not be cached. */
 export const useAttachmentUrlRequest = () => useMutation({ mutationFn: getAttachmentUrl });
+
+/** Deletes the picker's copies once no draft needs them, so that none outlives its session. */
+export const useAttachmentCleanup = () => {
+  const { deleteAttachmentCopies } = useServices();
+  const userId = useUserId();
+  const hasAttachments = useTicketDraftStore((drafts) =>
+    Object.values(drafts).some((draft) => draft.attachments.length > 0),
+  );
+  useEffect(() => {
+    if (!hasAttachments) deleteAttachmentCopies();
+  }, [deleteAttachmentCopies, hasAttachments, userId]);
+};

@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 
 import { useUserId } from "./queries";
+import { useAttachmentCleanup } from "./useAttachments";
 import { useSocketEvent } from "./useSocket";
 import { invalidateAllTickets, invalidateTicket } from "./useTickets";
 
@@ -15,4 +16,5 @@ export const useTicketSync = () => {
 
   useSocketEvent("ticket:changed", handleTicketChange);
   useSocketEvent("connect", handleSocketConnect);
+  useAttachmentCleanup();
 };

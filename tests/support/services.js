@@ -29,5 +29,6 @@ export const createTestServices = () => ({
   backgroundTask: { setEnabled: jest.fn() },
   openSystemSettings: jest.fn(),
   pickAttachments: jest.fn(),
+  deleteAttachmentCopies: jest.fn(),
   DueDatePicker,
 });
