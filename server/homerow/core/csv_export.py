@@ -3,6 +3,7 @@
 import codecs
 import csv
 import io
+import re
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from datetime import datetime
 from itertools import chain, islice
@@ -18,7 +19,8 @@ from homerow.extensions import db
 
 # A gevent worker serves other requests while it waits for a batch, so a batch is kept short.
 BATCH_ROW_COUNT = 250
-FORMULA_PREFIXES = ("=", "+", "-", "@")
+# A spreadsheet that splits on semicolons or tabs starts a cell after each, and after a line break.
+FORMULA_START = re.compile(r"""(?<![^;\t\r\n])(?=(?:[^\S\t\r\n]|")*[-=+@])""")
 
 
 def document_csv_response(view: Callable[..., Response]) -> Callable[..., Response]:
@@ -37,7 +39,7 @@ def stream_rows(statement: Executable) -> Iterator[Any]:
 
 def format_cell(value: Any) -> Any:
     if isinstance(value, str):
-        return f"'{value}" if value.lstrip().startswith(FORMULA_PREFIXES) else value
+        return FORMULA_START.sub("'", value)
     if isinstance(value, bool):
         return "Yes" if value else "No"
     if isinstance(value, datetime):

@@ -27,9 +27,15 @@ def test_file_is_utf_8_with_a_byte_order_mark():
     assert response.get_data() == codecs.BOM_UTF8 + "Name\r\nZoë\r\n".encode()
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+1", "-1+1", "@SUM(A1)", "\t=1+1", "\r=1+1", " =1+1"])
+@pytest.mark.parametrize("text", ["=1+1", "+1", "-1+1", "@SUM(A1)", " =1+1"])
 def test_formula_is_exported_as_text(text):
     assert export_cell(text) == f"'{text}"
+
+
+@pytest.mark.parametrize("separator", [";", "\t", "\r", "\n"])
+@pytest.mark.parametrize("formula", ["=1+1", " @SUM(A1)", '"=1+1"'])
+def test_formula_after_another_separator_is_exported_as_text(separator, formula):
+    assert export_cell(f"Cold{separator}{formula}") == f"Cold{separator}'{formula}"
 
 
 @pytest.mark.parametrize("text", ["0045678", 'One, "two"\nthree'])
