@@ -13,6 +13,7 @@ from homerow.college_records.models import ImportOutcome, ImportRun, ImportSourc
 from homerow.college_records.parser import GradeRow, ParseRequest, ProgressRow, StudentRow
 from homerow.college_records.parser_process import run_parser_process
 from homerow.college_records.staging import count_differences, replace_rows, stage_rows
+from homerow.core.clock import get_current_time
 from homerow.core.pagination import Page, select_page
 from homerow.core.records import save_record
 from homerow.core.schemas import MAX_TITLE_LENGTH, UNSTORABLE_CHARACTER
@@ -90,6 +91,7 @@ def create_parse_request(kind: ImportKind, path: Path) -> ParseRequest:
         kind=kind,
         path=path.absolute(),
         email_domain=current_app.config["COLLEGE_EMAIL_DOMAIN"],
+        current_time=get_current_time(),
         time_zone=current_app.config["COLLEGE_TIME_ZONE"],
         date_order=current_app.config["COLLEGE_DATE_ORDER"],
         max_credits=CREDITS_PER_YEAR,

@@ -40,6 +40,7 @@ class ParseRequest:
     kind: ImportKind
     path: Path
     email_domain: str
+    current_time: datetime
     time_zone: ZoneInfo
     date_order: str | None
     max_credits: int
@@ -64,7 +65,7 @@ class GradeRow(NamedTuple):
     student_id: str
     module_id: UUID
     assessment: str
-    score: float
+    score: float | None
     letter: str
     released_at: datetime | None
     id: UUID | None = None
@@ -166,19 +167,29 @@ def parse_grades(request: ParseRequest, report: ParseReport) -> Sequence[NamedTu
         grade = GradeRow(*values)
         if grade.score is None:
             report.skipped_rows.add_finding("There is no score.", row_number, columns.SCORE.heading)
+            if is_unreleased_result(grade, request.current_time):
+                row_numbers.setdefault(grade, row_number)
         elif row_numbers.setdefault(grade, row_number) != row_number:
             report.skipped_rows.add_finding(f"It repeats row {row_numbers[grade]}.", row_number)
-    scores = {grade.score for grade in row_numbers}
+    scores = {grade.score for grade in row_numbers if grade.score is not None}
     if scores - {0, 1} and max(scores) <= 1:
         message = "No score is above 1, so they seem to be fractions. Write 0.64 as 64 or 64%."
         report.faults.add_finding(message, column=columns.SCORE.heading)
     return list(assign_grade_ids(row_numbers))
 
 
+def is_unreleased_result(grade: GradeRow, current_time: datetime) -> bool:
+    """A row with no score, letter or release time is a placeholder, not a result."""
+    if grade.released_at:
+        return grade.released_at > current_time
+    return grade.letter not in cells.BLANK_TEXTS
+
+
 def assign_grade_ids(grades: Iterable[GradeRow]) -> Iterator[GradeRow]:
     """Derive each ID from the assessment and attempt, so that a corrected grade keeps its ID."""
     attempt_counts: Counter[str] = Counter()
-    for grade in sorted(grades, key=lambda row: (not row.released_at, row.released_at, row.score)):
+    grades = sorted(grades, key=lambda row: (not row.released_at, row.released_at, row.score or 0))
+    for grade in grades:
         key = f"{grade.student_id}/{grade.module_id}/{grade.assessment}"
         attempt_counts[key] += 1
         yield grade._replace(id=uuid5(GRADE_ID_NAMESPACE, f"{key}/{attempt_counts[key]}"))

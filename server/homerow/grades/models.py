@@ -25,7 +25,8 @@ class Grade(Record):
     student_id: Mapped[str] = mapped_column(index=True)
     module_id: Mapped[UUID] = mapped_column(ForeignKey("modules.id"), index=True)
     assessment: Mapped[str]
-    score: Mapped[float]
+    # Null for an unreleased result without a score, which is stored only to hide module progress.
+    score: Mapped[float | None]
     letter: Mapped[str]
     released_at: Mapped[datetime | None]
 

@@ -33,7 +33,7 @@ SELECT_GRADES = (
         Grade.released_at,
     )
     .select_from(GradeSync)
-    .outerjoin(join(Grade, Module), and_(IS_OWN_GRADE, IS_RELEASED))
+    .outerjoin(join(Grade, Module), and_(IS_OWN_GRADE, IS_RELEASED, Grade.score.is_not(None)))
     .order_by(Grade.released_at.desc(), Module.code, Grade.assessment, Grade.id)
 )
 

@@ -383,7 +383,7 @@ def upgrade() -> None:
         sa.Column("student_id", sa.Text(), nullable=False),
         sa.Column("module_id", sa.Uuid(), nullable=False),
         sa.Column("assessment", sa.Text(), nullable=False),
-        sa.Column("score", sa.Double(), nullable=False),
+        sa.Column("score", sa.Double(), nullable=True),
         sa.Column("letter", sa.Text(), nullable=False),
         sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("student_id ~ '^[0-9]{7}$'", name=op.f("ck_grades_student_id_format")),

@@ -9,6 +9,7 @@ from tests.factories.college_records import (
 )
 from tests.factories.content import ModuleFactory
 from tests.support.responses import get_error, get_item_values
+from tests.support.times import get_offset_time
 
 pytestmark = pytest.mark.usefixtures("student", "module")
 
@@ -20,6 +21,37 @@ def test_zero_is_a_score_while_blank_and_absent_are_skipped(upload_export, get_g
 
     assert get_item_values(get_grades(), "score") == [0]
     assert [skipped_row["row"] for skipped_row in report["skippedRows"]] == [3, 4]
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_status"),
+    [
+        ("ABS,,2099-01-01", "in_progress"),
+        (",Fail,", "in_progress"),
+        ("ABS,,2025-01-15", "failed"),
+        (",,", "failed"),
+    ],
+)
+def test_unreleased_result_without_a_score_hides_the_module_status(
+    client, student_headers, upload_export, cells, expected_status
+):
+    upload_export("grades", create_csv("grades", f"1234567,CS101,Exam,{cells}"))
+    upload_export("progress", create_csv("progress", "1234567,CS101,Failed,0"))
+
+    response = client.get("/me/progress", headers=student_headers)
+
+    assert get_item_values(response, "status") == [expected_status]
+
+
+def test_result_without_a_score_is_not_listed_after_release(
+    upload_export, get_grades, time_machine
+):
+    line = f"1234567,CS101,Exam,ABS,,{get_offset_time(hours=1).isoformat()}"
+    upload_export("grades", create_csv("grades", line, "1234567,CS101,Essay,64,B,2025-01-15"))
+
+    time_machine.move_to(get_offset_time(hours=2))
+
+    assert get_item_values(get_grades(), "assessment") == ["Essay"]
 
 
 def test_imported_grades_without_a_past_release_are_hidden(upload_export, get_grades):

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 from homerow.college_records.findings import describe_findings
 from homerow.college_records.kinds import ImportKind
 from homerow.college_records.parser import ParseRequest, parse_export
+from homerow.core.clock import get_current_time
 
 TIME_ZONE = ZoneInfo("Europe/London")
 
@@ -20,6 +21,7 @@ def parse_content(kind, content):
             kind=ImportKind(kind),
             path=path,
             email_domain="college.example",
+            current_time=get_current_time(),
             time_zone=TIME_ZONE,
             date_order="DMY",
             max_credits=120,
