@@ -5,7 +5,7 @@ from dev.seed.times import get_relative_time
 from homerow.accounts.operations import get_or_create_user
 from homerow.extensions import db
 from homerow.tasks.assignments import assign_task
-from homerow.tasks.models import Task
+from homerow.tasks.models import Task, TaskAssignment
 
 # title, notes, due (day offset, hour), whether the test student has done it
 ASSIGNED_TASKS = [
@@ -45,7 +45,9 @@ def seed_tasks() -> None:
 def seed_assigned_tasks() -> None:
     for title, notes, due, is_done in ASSIGNED_TASKS:
         content = {"title": title, "notes": notes, "due_at": get_relative_time(*due)}
-        assignment = assign_task(content | {"programme_year": 1, "student_ids": None})
+        assignment = assign_task(
+            TaskAssignment(), content | {"programme_year": 1, "student_ids": None}
+        )
         tasks = db.session.scalars(select(Task).filter_by(assignment_id=assignment.id)).all()
         # The earlier the due date, the larger the share of the year that has done the task.
         done_count = len(tasks) * min(1, 0.5 - due[0] / 10)

@@ -28,7 +28,7 @@ def list_assignments(cursor: str | None = None) -> Page:
 @blueprint.response(201, TaskAssignmentSchema)
 def create_assignment(values: Values) -> TaskAssignment:
     """Assign a task to a programme year or to listed students"""
-    assignment = assign_task(values)
+    assignment = assign_task(TaskAssignment(), values)
     db.session.commit()
     return assignment
 

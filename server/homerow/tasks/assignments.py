@@ -16,7 +16,7 @@ from homerow.tasks.models import Task, TaskAssignment
 INITIAL_UPDATED_AT = datetime.fromtimestamp(0, UTC)
 
 
-def assign_task(values: Values) -> TaskAssignment:
+def assign_task(assignment: TaskAssignment, values: Values) -> TaskAssignment:
     """Create a task for each recipient that is on the student list now."""
     student_ids = find_recipient_ids(values["student_ids"], values["programme_year"])
     content = {
@@ -24,7 +24,7 @@ def assign_task(values: Values) -> TaskAssignment:
         "notes": values["notes"] or None,
         "due_at": values["due_at"],
     }
-    assignment = save_record(TaskAssignment(programme_year=values["programme_year"]), content)
+    save_record(assignment, content | {"programme_year": values["programme_year"]})
     task_values = content | {"assignment_id": assignment.id, "updated_at": INITIAL_UPDATED_AT}
     db.session.execute(
         insert(Task), [task_values | {"student_id": student_id} for student_id in student_ids]

@@ -6,6 +6,8 @@ import pytest
 
 from homerow.announcements.models import Announcement
 from homerow.directory.models import Club
+from homerow.tasks.models import Task
+from tests.factories.accounts import StudentFactory
 from tests.factories.content import AnnouncementFactory, DeadlineFactory, EventFactory
 from tests.factories.voice import PollFactory, VoteFactory
 from tests.support.console import get_form_values
@@ -61,6 +63,16 @@ def test_resubmitted_form_adds_a_record_only_if_edited(console, second_name, exp
     submit_form(name=second_name)
 
     assert count_rows(Club) == expected_count
+
+
+def test_resubmitted_task_is_assigned_once(console):
+    values = {"title": "Enrol", "student_ids": StudentFactory().student_id}
+    submit_form = console.open_form("tasks/new/")
+    submit_form(**values)
+
+    submit_form(**values)
+
+    assert count_rows(Task) == 1
 
 
 def test_edit_of_a_deleted_record_keeps_the_input_in_a_create_form(console):

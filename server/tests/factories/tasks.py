@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from homerow.extensions import db
 from homerow.tasks.assignments import assign_task
-from homerow.tasks.models import Task
+from homerow.tasks.models import Task, TaskAssignment
 from homerow.tasks.schemas import NewTaskAssignmentSchema
 from tests.factories.accounts import UserFactory
 from tests.factories.base import BaseFactory
@@ -21,7 +21,7 @@ class PersonalTaskFactory(BaseFactory):
 
 def create_assigned_task(student_id):
     body = {"title": "Book a tutor meeting", "studentIds": [student_id]}
-    assignment = assign_task(NewTaskAssignmentSchema().load(body))
+    assignment = assign_task(TaskAssignment(), NewTaskAssignmentSchema().load(body))
     db.session.commit()
     return db.session.scalars(select(Task).filter_by(assignment_id=assignment.id)).one()
 

@@ -52,7 +52,7 @@ class TaskView(ResourceView):
         TaskAssignment,
         NewTaskAssignmentSchema,
         [TaskAssignment.created_at],
-        save=lambda _, values: assign_task(values),
+        save=assign_task,
         delete=delete_assignment,
     )
     icon = "list-checks"
