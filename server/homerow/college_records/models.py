@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from homerow.college_records.findings import Finding
 from homerow.college_records.kinds import ImportKind
 from homerow.core.clock import get_current_time
-from homerow.core.models import Record
+from homerow.core.models import Base, Record
 
 MAX_UNCONFIRMED_REMOVAL_PERCENT = 20
 
@@ -62,3 +62,12 @@ class ImportRun(Record):
     @property
     def needs_confirmation(self) -> bool:
         return 100 * self.removed_count > MAX_UNCONFIRMED_REMOVAL_PERCENT * self.previous_count
+
+
+class ResultHold(Base):
+    """Has no foreign keys, because its student or module may not exist yet."""
+
+    __tablename__ = "result_holds"
+
+    student_id: Mapped[str] = mapped_column(primary_key=True)
+    module_code: Mapped[str] = mapped_column(primary_key=True)

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 
 from homerow.accounts.models import Student
 from homerow.college_records.findings import describe_findings
+from homerow.college_records.holds import list_held_results, update_result_holds
 from homerow.college_records.kinds import ImportKind
 from homerow.college_records.models import ImportOutcome, ImportRun, ImportSource
 from homerow.college_records.parser import GradeRow, ParseRequest, ProgressRow, StudentRow
@@ -72,6 +73,8 @@ def import_file(
         run.outcome = ImportOutcome.REJECTED
     else:
         run.outcome = apply_rows(run, csv_content, confirm_removals)
+    if kind == ImportKind.GRADES:
+        update_result_holds(run.outcome, report)
     db.session.commit()
     return run
 
@@ -97,6 +100,7 @@ def create_parse_request(kind: ImportKind, path: Path) -> ParseRequest:
         max_credits=CREDITS_PER_YEAR,
         student_ids=set(db.session.scalars(select(Student.student_id))),
         module_ids_by_code=lock_module_ids(),
+        held_results=list_held_results() if kind == ImportKind.PROGRESS else frozenset(),
     )
 
 

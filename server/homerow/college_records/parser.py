@@ -35,6 +35,11 @@ STATUS_PRECEDENCE = [
 CellParsers = Mapping[Column, Callable[[str], Any]]
 
 
+class ResultKey(NamedTuple):
+    student_id: str
+    module_code: str
+
+
 @dataclass(frozen=True)
 class ParseRequest:
     kind: ImportKind
@@ -46,12 +51,15 @@ class ParseRequest:
     max_credits: int
     student_ids: Set[str]
     module_ids_by_code: Mapping[str, UUID]
+    held_results: Set[ResultKey] = frozenset()
 
 
 @dataclass
 class ParseReport:
     faults: Findings = field(default_factory=Findings)
     skipped_rows: Findings = field(default_factory=Findings)
+    unmatched_results: set[ResultKey] = field(default_factory=set)
+    unreleased_results: set[ResultKey] = field(default_factory=set)
 
 
 class StudentRow(NamedTuple):
@@ -111,7 +119,7 @@ def parse_rows(path: Path, parsers: CellParsers, faults: Findings) -> Iterator[t
 
 def parse_result_rows(
     request: ParseRequest, report: ParseReport, parsers: CellParsers
-) -> Iterator[tuple[int, list]]:
+) -> Iterator[tuple[int, ResultKey, list]]:
     """Yield the rows of known students and modules, with those two IDs before the other values."""
     parsers = {
         columns.STUDENT_ID: cells.parse_student_id,
@@ -119,15 +127,18 @@ def parse_result_rows(
         **parsers,
     }
     for row_number, (student_id, code, *values) in parse_rows(request.path, parsers, report.faults):
-        module_id = request.module_ids_by_code.get(code.upper())
+        key = ResultKey(student_id, code.upper())
+        module_id = request.module_ids_by_code.get(key.module_code)
         if student_id not in request.student_ids:
             message = f"{student_id} is not on the student list."
             report.skipped_rows.add_finding(message, row_number, columns.STUDENT_ID.heading)
+            report.unmatched_results.add(key)
         elif module_id is None:
             message = f"No module has the code {quote_text(code)}."
             report.skipped_rows.add_finding(message, row_number, columns.MODULE.heading)
+            report.unmatched_results.add(key)
         else:
-            yield row_number, [student_id, module_id, *values]
+            yield row_number, key, [student_id, module_id, *values]
 
 
 def parse_students(request: ParseRequest, report: ParseReport) -> Sequence[NamedTuple]:
@@ -163,11 +174,13 @@ def parse_grades(request: ParseRequest, report: ParseReport) -> Sequence[NamedTu
         ),
     }
     row_numbers: dict[GradeRow, int] = {}
-    for row_number, values in parse_result_rows(request, report, parsers):
+    for row_number, key, values in parse_result_rows(request, report, parsers):
         grade = GradeRow(*values)
+        if is_unreleased := is_unreleased_result(grade, request.current_time):
+            report.unreleased_results.add(key)
         if grade.score is None:
             report.skipped_rows.add_finding("There is no score.", row_number, columns.SCORE.heading)
-            if is_unreleased_result(grade, request.current_time):
+            if is_unreleased:
                 row_numbers.setdefault(grade, row_number)
         elif row_numbers.setdefault(grade, row_number) != row_number:
             report.skipped_rows.add_finding(f"It repeats row {row_numbers[grade]}.", row_number)
@@ -182,7 +195,7 @@ def is_unreleased_result(grade: GradeRow, current_time: datetime) -> bool:
     """A row with no score, letter or release time is a placeholder, not a result."""
     if grade.released_at:
         return grade.released_at > current_time
-    return grade.letter not in cells.BLANK_TEXTS
+    return grade.score is not None or grade.letter not in cells.BLANK_TEXTS
 
 
 def assign_grade_ids(grades: Iterable[GradeRow]) -> Iterator[GradeRow]:
@@ -201,11 +214,17 @@ def parse_progress(request: ParseRequest, report: ParseReport) -> Sequence[Named
         columns.CREDITS_EARNED: partial(cells.parse_credits, max_credits=request.max_credits),
     }
     attempts = []
-    for row_number, values in parse_result_rows(request, report, parsers):
+    for row_number, key, values in parse_result_rows(request, report, parsers):
         student_id, module_id, status, credits_earned = values
         if status == ProgressStatus.PASSED and credits_earned is None:
             message = "A passed module needs its number of credits."
             report.faults.add_finding(message, row_number, columns.CREDITS_EARNED.heading)
+        if key in request.held_results and status in (ProgressStatus.PASSED, ProgressStatus.FAILED):
+            message = (
+                "It stays in progress, because its grades weren't imported. Import grades first."
+            )
+            report.skipped_rows.add_finding(message, row_number, columns.STATUS.heading)
+            status, credits_earned = ProgressStatus.IN_PROGRESS, 0
         attempts.append(ProgressRow(student_id, module_id, status, credits_earned or 0))
     attempts.sort(key=lambda row: (STATUS_PRECEDENCE.index(row.status), row.credits_earned))
     return list({(row.student_id, row.module_id): row for row in attempts}.values())

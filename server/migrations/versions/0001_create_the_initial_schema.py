@@ -193,6 +193,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_polls_closes_at_id"), "polls", ["closes_at", "id"], unique=False)
     op.create_table(
+        "result_holds",
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("module_code", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("student_id", "module_code", name=op.f("pk_result_holds")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
