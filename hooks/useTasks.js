@@ -34,9 +34,7 @@ export const useTasks = () => {
   const isPartial = list === undefined;
   return {
     data: isPartial && tasks.length === 0 ? undefined : tasks,
-    dataUpdatedAt: isPartial
-      ? Math.max(0, ...tasks.map((task) => Date.parse(task.updatedAt)))
-      : dataUpdatedAt,
+    dataUpdatedAt,
     isPartial,
     error,
     isFetching,

@@ -22,7 +22,11 @@ const QueryBanners = ({ query, style }) => {
       {isOutdated && (
         <Banner
           icon={CloudOff}
-          message={`${reason}. ${formatLastUpdated(query.dataUpdatedAt, clock)}`}
+          message={
+            query.dataUpdatedAt
+              ? `${reason}. ${formatLastUpdated(query.dataUpdatedAt, clock)}`
+              : reason
+          }
           action={{
             label: query.isFetching ? "Trying…" : "Retry",
             disabled: query.isFetching,
