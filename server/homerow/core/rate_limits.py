@@ -7,11 +7,12 @@ from uuid import UUID
 from flask import Flask, current_app, request
 from limits import RateLimitItem, parse
 from limits.errors import StorageError
-from limits.storage import MemoryStorage, RedisStorage
+from limits.storage import RedisStorage
 from limits.strategies import FixedWindowRateLimiter
 
 from homerow.accounts.access import find_request_user
 from homerow.core.database import READ_METHODS
+from homerow.core.rate_limit_storage import ExpiringMemoryStorage
 from homerow.errors import ApiError
 
 WRITES_PER_CALLER = parse("120/minute")
@@ -61,7 +62,7 @@ def enforce_write_limits() -> None:
 
 
 def register_rate_limits(app: Flask) -> None:
-    limiters = [FixedWindowRateLimiter(MemoryStorage())]
+    limiters = [FixedWindowRateLimiter(ExpiringMemoryStorage())]
     if redis_url := app.config["REDIS_URL"]:
         redis_storage = RedisStorage(
             redis_url,
