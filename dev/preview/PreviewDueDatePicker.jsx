@@ -1,11 +1,12 @@
+import { useState } from "react";
+import { useColorScheme } from "react-native";
+
 import DueDateField from "@/components/tasks/DueDateField";
 import FieldFrame from "@/components/ui/FieldFrame";
 import Sheet from "@/components/ui/Sheet";
 import { FONTS, MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useClock } from "@/hooks/useClock";
 import { DAY_MS, formatClockTime, getEpochDay } from "@/utils/dates";
-import { useState } from "react";
-import { useColorScheme } from "react-native";
 
 const INPUT_STYLE = {
   flex: 1,
