@@ -13,6 +13,8 @@ export const SEARCH_FIELDS = {
 };
 
 const FIRST_FIELD_BOOST = 3;
+// The first letter of a further word matches nearly every item, which is slow and narrows nothing.
+const TRAILING_INITIAL = /\s[a-z]$/i;
 
 const normalizeTerm = (term) =>
   term
@@ -43,6 +45,6 @@ export const createSearchFunction = (items, fields) => {
   let index;
   return (searchText) => {
     index ??= buildIndex(items, fields);
-    return index.search(searchText).map(({ id }) => items[id]);
+    return index.search(searchText.replace(TRAILING_INITIAL, "")).map(({ id }) => items[id]);
   };
 };

@@ -15,6 +15,7 @@ it.each([
   ["a wrong letter", "normalization", "Database design"],
   ["a missing letter", "desgn", "Database design"],
   ["words in another order", "design data", "Database design"],
+  ["the first letter of a further word", "design x", "Database design"],
   ["a module code", "cs104", "Database design"],
 ])("finds one item from %s", (_name, searchText, expectedTitle) => {
   expect(searchTitles(searchText)).toEqual([expectedTitle]);
