@@ -14,6 +14,7 @@ from sqlalchemy import (
     bindparam,
     exists,
     func,
+    inspect,
     select,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
@@ -81,7 +82,7 @@ def save_poll(poll: Poll, values: Values) -> Poll:
     """Save poll. Changed options get new IDs, so a vote for an outdated label is refused."""
     if values["closes_at"] <= values["opens_at"]:
         raise InvalidFieldsError({"closesAt": ["Must be after the poll opens."]})
-    if poll.id:
+    if inspect(poll).persistent:
         # Without the lock, two concurrent edits would each add their own options.
         db.session.refresh(poll, with_for_update=True)
 

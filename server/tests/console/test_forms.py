@@ -13,6 +13,7 @@ from homerow.events.models import Event
 from homerow.extensions import db
 from homerow.notifications.models import Notification, NotificationKind
 from homerow.outcomes.models import Outcome
+from homerow.polls.models import Poll
 from homerow.tasks.models import Task
 from tests.factories.accounts import StudentFactory
 from tests.factories.attendance import AttendanceRecordFactory, CheckInFactory, CourseFactory
@@ -184,6 +185,17 @@ def test_emoji_and_line_break_each_count_as_one_character(console):
     console.submit_form("news/new/", title="Results", category="exams", body="\r\n".join(lines))
 
     assert get_only_record(Announcement).body == "\n".join(lines)
+
+
+def test_new_poll_is_stored_with_its_options(console):
+    console.submit_form(
+        "polls/new/",
+        question="When?",
+        options="Evenings\r\nSaturdays",
+        closes_at="2100-01-01T12:00",
+    )
+
+    assert [option.label for option in get_only_record(Poll).options] == ["Evenings", "Saturdays"]
 
 
 def test_clearing_the_time_publishes_scheduled_news(console):
