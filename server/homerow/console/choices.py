@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, func, select
 
 from homerow.console.formats import format_day
 from homerow.core.clock import get_current_time
@@ -24,8 +24,9 @@ def list_module_choices() -> Choices:
 
 
 def list_course_choices() -> Choices:
-    courses = db.session.scalars(select(Course).order_by(Course.code))
-    return {str(course.id): f"{course.code} {course.title}" for course in courses}
+    # Text columns keep a list of several hundred courses cheap to load.
+    statement = select(Course.id.cast(Text), Course.code, Course.title).order_by(Course.code)
+    return {id: f"{code} {title}" for id, code, title in db.session.execute(statement).all()}
 
 
 def list_event_choices(selected_id: str | None) -> Choices:
