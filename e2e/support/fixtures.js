@@ -1,9 +1,12 @@
 import { test as baseTest, expect } from "@playwright/test";
+import { setTimeout } from "node:timers/promises";
 
 import { signInThroughApi, STAFF_EMAIL } from "./api";
 import { startApiServer, startPreviewServer } from "./servers";
 
 export { expect };
+
+const PUBLIC_RESPONSE_TTL_MS = 1000;
 
 const createServerFixture = (startServer) => [
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
@@ -24,7 +27,11 @@ export const test = baseTest.extend({
 
   /** The API server, with its database reset for this test. */
   server: async ({ workerServer, databaseContents }, provide) => {
-    await workerServer.resetDatabase(databaseContents);
+    // The worker may still hold public responses with the previous test's rows.
+    await Promise.all([
+      workerServer.resetDatabase(databaseContents),
+      setTimeout(PUBLIC_RESPONSE_TTL_MS),
+    ]);
     workerServer.mail.length = 0;
     await provide(workerServer);
   },
